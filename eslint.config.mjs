@@ -1,0 +1,103 @@
+import js from '@eslint/js';
+import prettier from 'eslint-config-prettier';
+import {createTypeScriptImportResolver} from 'eslint-import-resolver-typescript';
+import importX from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import {defineConfig, globalIgnores} from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const SOURCE = ['app/src/**/*.{ts,tsx}', 'core/src/**/*.ts', 'server/src/**/*.ts'];
+const TESTS = ['**/__tests__/**', 'e2e/**'];
+
+/** Each layer may import only from those after it. */
+const oneWay = (root, layers) =>
+    layers.slice(1).map((layer, index) => ({
+        target: `${root}/${layer}`,
+        from: layers.slice(0, index + 1).map(above => `${root}/${above}`),
+    }));
+
+const NOT_IN_HERMES = 'Hermes lacks this, although Jest and browsers have it.';
+
+export default defineConfig(
+    globalIgnores(['dist', 'data', 'test-results', 'app/android', 'app/ios']),
+    js.configs.recommended,
+    typescript.configs.recommended,
+    {
+        languageOptions: {globals: globals.node},
+        rules: {
+            eqeqeq: 'error',
+            '@typescript-eslint/no-shadow': 'error',
+            '@typescript-eslint/consistent-type-imports': ['error', {disallowTypeAnnotations: false}],
+            '@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}],
+        },
+    },
+    {
+        files: SOURCE,
+        languageOptions: {parserOptions: {projectService: true, tsconfigRootDir: import.meta.dirname}},
+        plugins: {'import-x': importX},
+        settings: {
+            'import-x/extensions': ['.ts', '.tsx'],
+            'import-x/resolver-next': [createTypeScriptImportResolver()],
+        },
+        rules: {
+            '@typescript-eslint/explicit-module-boundary-types': 'error',
+            '@typescript-eslint/no-floating-promises': 'error',
+            'import-x/no-cycle': ['error', {ignoreExternal: true}],
+            'import-x/no-restricted-paths': [
+                'error',
+                {
+                    zones: [
+                        ...oneWay('app/src', ['screens', 'components', 'services', 'utils', 'styles']),
+                        ...oneWay('server/src', ['console', 'routes', 'services', 'utils']),
+                        {target: 'core/src', from: ['app', 'server']},
+                        {target: 'app/src', from: ['server', 'app/web']},
+                        {target: 'server/src', from: 'app'},
+                    ],
+                },
+            ],
+        },
+    },
+    {
+        files: ['app/src/**', 'core/src/**'],
+        rules: {
+            'no-restricted-globals': [
+                'error',
+                ...['crypto', 'TextDecoder', 'structuredClone', 'EventSource', 'window', 'document', 'Buffer'].map(
+                    name => ({name, message: NOT_IN_HERMES}),
+                ),
+                {name: 'URL', message: "React Native's URL misreads custom schemes and '=' in values."},
+            ],
+            'no-restricted-properties': [
+                'error',
+                {property: 'toSorted', message: NOT_IN_HERMES},
+                {object: 'Object', property: 'groupBy', message: NOT_IN_HERMES},
+                {object: 'AbortSignal', property: 'timeout', message: NOT_IN_HERMES},
+            ],
+        },
+    },
+    {
+        files: ['app/src/**'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    patterns: [
+                        {
+                            group: ['@click-collect/core/rules/zones', '@click-collect/core/rules/slots'],
+                            message: 'Named time zones are unverified on Hermes: read times by their offset.',
+                        },
+                    ],
+                },
+            ],
+        },
+    },
+    {files: ['app/{src,web}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended]},
+    {files: ['**/*.js', 'app/**', ...TESTS], rules: {'@typescript-eslint/no-require-imports': 'off'}},
+    {
+        files: TESTS,
+        languageOptions: {globals: globals.jest},
+        rules: {'@typescript-eslint/no-explicit-any': 'off'},
+    },
+    prettier,
+);
