@@ -1,0 +1,62 @@
+import {z} from 'zod';
+import {cents, id, optionalText, requiredText} from './fields';
+import {restaurant} from './restaurant';
+
+export const MAX_ITEM_OPTIONS = 50;
+
+export const price = z
+    .int('Expected a whole number of cents')
+    .min(0, 'A price cannot be negative')
+    .max(100_000, 'A price is at most €1,000.00');
+
+export const itemOption = z.object({id, item_id: id, label: z.string(), extra_cents: cents});
+export type ItemOption = z.infer<typeof itemOption>;
+
+export const menuItem = z.object({
+    id,
+    category_id: id,
+    name: z.string(),
+    description: z.string(),
+    price_cents: cents,
+    photo_url: z.string().nullable(),
+    available: z.boolean(),
+    options: z.array(itemOption),
+});
+export type MenuItem = z.infer<typeof menuItem>;
+
+export const menuCategory = z.object({
+    id,
+    restaurant_id: id,
+    name: z.string(),
+    position: z.int(),
+    items: z.array(menuItem),
+});
+export type MenuCategory = z.infer<typeof menuCategory>;
+
+export const menu = z.object({restaurant, categories: z.array(menuCategory)});
+export type Menu = z.infer<typeof menu>;
+
+export const categoryDraft = z.object({name: requiredText(120)});
+export type CategoryDraft = z.infer<typeof categoryDraft>;
+
+/** An option that keeps its `id` stays valid in the carts that hold it. */
+export const optionDraft = z.object({id: id.optional(), label: requiredText(120), extra_cents: price});
+export type OptionDraft = z.infer<typeof optionDraft>;
+
+export const photoUrl = optionalText(2000).regex(/^https?:\/\/[^\s/]+\S*$/i, 'Expected an address starting https://');
+
+export const itemFields = z.object({
+    name: requiredText(120),
+    description: optionalText(1000),
+    price_cents: price,
+    photo_url: photoUrl.nullable(),
+    available: z.boolean(),
+    options: z.array(optionDraft).max(MAX_ITEM_OPTIONS),
+});
+export type ItemFields = z.infer<typeof itemFields>;
+
+export const itemChange = itemFields.partial();
+export type ItemChange = z.infer<typeof itemChange>;
+
+export const itemDraft = itemChange.required({name: true, price_cents: true});
+export type ItemDraft = z.infer<typeof itemDraft>;
