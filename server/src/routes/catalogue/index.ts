@@ -1,0 +1,3 @@
+import type {Routes} from '../plugin';
+
+export const catalogueRoutes: Routes = async () => {};

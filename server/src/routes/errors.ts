@@ -1,0 +1,33 @@
+import {ERROR_STATUS, type ErrorReply} from '@click-collect/core/entities/error';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {invalid, notFound, Refusal} from '../utils/refusal';
+
+function asRefusal(error: FastifyError): Refusal | undefined {
+    if (error instanceof Refusal) {
+        return error;
+    }
+    if (error.validationContext === 'params') {
+        return notFound('record');
+    }
+    if (error.validation) {
+        const causes = error.validation.slice(0, 5).map(({instancePath, message}) => {
+            const field = instancePath.slice(1).replaceAll('/', '.');
+            return field ? `${field}: ${message}` : message;
+        });
+        return invalid(causes.join('; '));
+    }
+    if (error.statusCode === 413) {
+        return new Refusal('too_large', 'The request is too large');
+    }
+    return error.statusCode && error.statusCode < 500 ? invalid(error.message) : undefined;
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+    const refusal = asRefusal(error);
+    if (!refusal) {
+        // Only the stack: a driver's error may carry the values of its query in other fields.
+        request.log.error({route: request.routeOptions.url, stack: error.stack}, 'request failed');
+    }
+    const {code, message, details} = refusal ?? new Refusal('server_error', 'Something went wrong. Please try again');
+    void reply.code(ERROR_STATUS[code]).send({error: {code, message, details}} satisfies ErrorReply);
+}

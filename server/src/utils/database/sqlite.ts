@@ -1,0 +1,30 @@
+import {mkdirSync} from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {CompiledQuery, type DatabaseConnection, type Dialect, SqliteAdapter, SqliteDialect, SqliteDriver} from 'kysely';
+
+/** A deferred transaction fails with SQLITE_BUSY_SNAPSHOT when another process writes first. */
+class ImmediateDriver extends SqliteDriver {
+    override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+        await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    }
+}
+
+/** Makes Kysely migrate in a transaction, so that a failed migration is not left half applied. */
+class TransactionalAdapter extends SqliteAdapter {
+    override get supportsTransactionalDdl(): boolean {
+        return true;
+    }
+}
+
+export function sqliteDialect(file: string): Dialect {
+    mkdirSync(path.dirname(file), {recursive: true, mode: 0o700});
+    const database = new Sqlite(file);
+    database.pragma('journal_mode = WAL');
+    // In WAL mode the default does not flush commits.
+    database.pragma('synchronous = FULL');
+    const dialect = new SqliteDialect({database});
+    dialect.createDriver = () => new ImmediateDriver({database});
+    dialect.createAdapter = () => new TransactionalAdapter();
+    return dialect;
+}

@@ -1,0 +1,20 @@
+import type {Role} from '@click-collect/core/entities/account';
+
+export interface AccountTables {
+    profiles: {
+        id: string;
+        email: string;
+        display_name: string;
+        role: Role;
+        restaurant_id: string | null;
+        password_hash: string | null;
+        email_proven: number;
+        created_at: number;
+    };
+    sessions: {
+        token_hash: string;
+        user_id: string;
+        push_token: string | null;
+        created_at: number;
+    };
+}

@@ -1,0 +1,30 @@
+import {instant} from '@click-collect/core/entities/fields';
+import {z} from 'zod';
+import {invalid} from './refusal';
+
+const settings = z
+    .object({
+        PORT: z.coerce.number('Expected a port number').int().min(0).max(65_535).default(3000),
+        HOST: z.string().default('127.0.0.1'),
+        DATABASE_URL: z.string().default('data/click-collect.sqlite'),
+        PAYMENTS: z.string().optional(),
+        CLOCK: instant.transform(text => Date.parse(text)).optional(),
+        SMTP_URL: z.url({protocol: /^smtps?$/, error: 'Expected smtp://… or smtps://…'}).optional(),
+        PUBLIC_URL: z.url({protocol: /^https?$/, error: 'Expected https://…'}).optional(),
+        RATE_LIMIT: z.coerce.number('Expected a number of requests a minute').int().positive().default(600),
+        LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    })
+    .refine(({CLOCK, PAYMENTS}) => CLOCK === undefined || PAYMENTS === 'test', {
+        path: ['CLOCK'],
+        error: 'The clock can be set only with PAYMENTS=test',
+    });
+
+export type Settings = z.infer<typeof settings>;
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+    const result = settings.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+    if (!result.success) {
+        throw invalid(result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
+    }
+    return result.data;
+}
