@@ -17,6 +17,17 @@ export default (): string[] => [
         created_at bigint not null
     )`,
     `create index sessions_of_user on sessions (user_id)`,
+    `create table magic_links (
+        token_hash text primary key,
+        user_id text not null references profiles on delete cascade,
+        expires_at bigint not null
+    )`,
+    `create table attempts (
+        key_hash text primary key,
+        used integer not null,
+        expires_at bigint not null
+    )`,
+    `create index attempts_by_expiry on attempts (expires_at)`,
     `create table favourites (
         user_id text not null references profiles on delete cascade,
         restaurant_id text not null references restaurants,

@@ -1,4 +1,5 @@
 import type {ErrorCode, ErrorDetails} from '@click-collect/core/entities/error';
+import {MINUTE} from '@click-collect/core/rules/durations';
 
 /** An expected "no", with a message fit to show: an error reply over HTTP, a line on standard error in the console. */
 export class Refusal extends Error {
@@ -8,6 +9,13 @@ export class Refusal extends Error {
         readonly details?: ErrorDetails,
     ) {
         super(message);
+    }
+}
+
+export class RateLimited extends Refusal {
+    constructor(readonly waitMs: number) {
+        const minutes = Math.ceil(waitMs / MINUTE);
+        super('rate_limited', `Too many attempts. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}`);
     }
 }
 

@@ -17,4 +17,6 @@ export interface AccountTables {
         push_token: string | null;
         created_at: number;
     };
+    magic_links: {token_hash: string; user_id: string; expires_at: number};
+    attempts: {key_hash: string; used: number; expires_at: number};
 }

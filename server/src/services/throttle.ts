@@ -1,0 +1,50 @@
+import {hash} from 'node:crypto';
+import {sql} from 'kysely';
+import type {Context} from '../utils/context';
+import {RateLimited} from '../utils/refusal';
+
+/** At most `max` attempts in the window that the first one opens. Counted in the database, so across processes. */
+export interface Limit {
+    /** What is tried and by whom, such as `pickup-code RESTAURANT_ID`. Only its hash is kept. */
+    key: string;
+    max: number;
+    windowMs: number;
+}
+
+function keyHash({key}: Limit): string {
+    return hash('sha256', key, 'base64url');
+}
+
+/**
+ * Counts an attempt against all the limits, or against none if one is used up: that is a `rate_limited` refusal.
+ * Call it before the attempt, so that guesses sent together are all counted, and outside any transaction.
+ */
+export async function countAttempt({db, clock}: Context, ...limits: Limit[]): Promise<void> {
+    const now = clock.now();
+    await db.deleteFrom('attempts').where('expires_at', '<=', now).execute();
+    await db.transaction().execute(async transaction => {
+        for (const limit of limits) {
+            const {used, expires_at} = await transaction
+                .insertInto('attempts')
+                .values({key_hash: keyHash(limit), used: 1, expires_at: now + limit.windowMs})
+                .onConflict(conflict => conflict.column('key_hash').doUpdateSet({used: sql`attempts.used + 1`}))
+                .returningAll()
+                .executeTakeFirstOrThrow();
+            if (used > limit.max) {
+                throw new RateLimited(expires_at - now);
+            }
+        }
+    });
+}
+
+/** Takes back an attempt that proved right, so that only failures use up the limits. */
+export async function forgiveAttempt({db}: Context, ...limits: Limit[]): Promise<void> {
+    for (const limit of limits) {
+        await db
+            .updateTable('attempts')
+            .set({used: sql`used - 1`})
+            .where('key_hash', '=', keyHash(limit))
+            .where('used', '>', 0)
+            .execute();
+    }
+}
