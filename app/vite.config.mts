@@ -1,0 +1,60 @@
+// The app in a browser: app/index.js unchanged, with a stand-in for each library that needs a phone.
+//
+//   npx vite build app [--outDir /some/folder]        writes dist/web, which the server serves
+//   API_URL=http://127.0.0.1:3000 npx vite app        reloads as you edit, and sends API calls to that server
+import react from '@vitejs/plugin-react';
+import path from 'node:path';
+import {defineConfig} from 'vite';
+import {version} from './package.json' with {type: 'json'};
+
+const here = (file: string) => path.join(import.meta.dirname, file);
+
+const STAND_INS = {
+    'react-native-navigation': 'navigation/index.tsx',
+    '@react-native-community/datetimepicker': 'libraries/datetimepicker.tsx',
+    '@react-native-community/geolocation': 'libraries/geolocation.ts',
+    '@react-native-masked-view/masked-view': 'libraries/maskedView.tsx',
+    '@sayem314/react-native-keep-awake': 'libraries/keepAwake.ts',
+    'react-native-config': 'libraries/config.ts',
+    'react-native-device-info': 'libraries/deviceInfo.ts',
+    'react-native-get-random-values': 'libraries/getRandomValues.ts',
+    'react-native-keyboard-controller': 'libraries/keyboardController.ts',
+    'react-native-keychain': 'libraries/keychain.ts',
+    'react-native-linear-gradient': 'libraries/linearGradient.ts',
+    'react-native-maps': 'libraries/maps.tsx',
+    'react-native-sound': 'libraries/sound.ts',
+    'react-native-vision-camera': 'libraries/visionCamera.tsx',
+};
+
+// React Native libraries ship `.web` twins of their native files, and JSX in `.js` files.
+const extensions = ['.web', ''].flatMap(platform => ['.tsx', '.ts', '.js'].map(type => platform + type));
+const moduleTypes = {'.js': 'jsx'} as const;
+
+export default defineConfig(({mode}) => ({
+    root: here('web'),
+    envDir: false,
+    plugins: [react()],
+    define: {global: 'globalThis', __DEV__: mode === 'development', 'import.meta.env.VERSION': `"${version}"`},
+    resolve: {
+        extensions,
+        alias: [
+            {find: /^react-native$/, replacement: 'react-native-web'},
+            {find: /^(.*\/icons\/[\w-]+)\.png$/, replacement: '$1@3x.png'},
+            ...Object.entries(STAND_INS).map(([find, file]) => ({find, replacement: here(`web/${file}`)})),
+        ],
+    },
+    optimizeDeps: {rolldownOptions: {moduleTypes, resolve: {extensions}}},
+    build: {
+        outDir: here('../dist/web'),
+        emptyOutDir: true,
+        assetsInlineLimit: 0,
+        chunkSizeWarningLimit: 2500,
+        reportCompressedSize: false,
+        rolldownOptions: {moduleTypes},
+    },
+    server: {
+        host: '127.0.0.1',
+        // Everything that is neither the page, one of Vite's own paths nor a file.
+        proxy: {'^/[a-z][^.?]*(\\?|$)': {target: process.env.API_URL ?? 'http://127.0.0.1:3000', ws: true}},
+    },
+}));

@@ -1,0 +1,3 @@
+export const getVersion = (): string => import.meta.env.VERSION;
+
+export default {getVersion};

@@ -1,0 +1,54 @@
+.map {
+    position: absolute;
+    inset: 0;
+    background:
+        linear-gradient(var(--line) 1px, transparent 0) center / 64px 64px,
+        linear-gradient(90deg, var(--line) 1px, transparent 0) center / 64px 64px,
+        var(--ground);
+}
+
+.map > div {
+    position: absolute;
+    inset: 120px 36px 24px;
+}
+
+.marker {
+    position: absolute;
+    display: flex;
+    translate: -50%;
+}
+
+.marker:focus-within {
+    z-index: 1;
+}
+
+.pin::before {
+    content: '';
+    display: block;
+    width: 10px;
+    height: 10px;
+    margin: auto;
+    border: 8px solid;
+    border-radius: 50% 50% 0;
+    background: var(--surface);
+    outline: 1px solid var(--surface);
+    rotate: 45deg;
+}
+
+.callout {
+    position: absolute;
+    bottom: 100%;
+    width: max-content;
+    max-width: 170px;
+    padding: 8px 12px;
+    border-radius: 8px;
+    background: var(--surface);
+    box-shadow: 0 1px 6px #0006;
+    color: var(--text);
+    font-size: 0.875rem;
+}
+
+.callout strong {
+    display: block;
+    color: var(--accent);
+}

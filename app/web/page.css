@@ -1,0 +1,57 @@
+@font-face {
+    font-family: 'FontAwesome5Free-Solid';
+    font-display: block;
+    src: url('../../node_modules/@react-native-vector-icons/fontawesome5/fonts/FontAwesome5_Solid.ttf');
+}
+
+:root {
+    --surface: #fff;
+    --ground: #f2f2f7;
+    --line: #d1d1d6;
+    --text: #1c1c1e;
+    --muted: #5c5c63;
+    --accent: #0b57d0;
+}
+
+@media (prefers-color-scheme: dark) {
+    :root {
+        --surface: #1c1c1e;
+        --ground: #000;
+        --line: #3a3a3c;
+        --text: #f2f2f7;
+        --muted: #aeaeb5;
+        --accent: #8ab4f8;
+    }
+}
+
+body {
+    margin: 0;
+    background: var(--surface);
+    color: var(--text);
+    font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}
+
+#app {
+    position: fixed;
+    inset: 0;
+}
+
+.control {
+    min-width: 44px;
+    min-height: 44px;
+    padding: 0;
+    border: 0;
+    background: none;
+    color: var(--accent);
+    font: inherit;
+    cursor: pointer;
+}
+
+.control:active {
+    opacity: 0.6;
+}
+
+.control:disabled {
+    opacity: 0.4;
+    cursor: default;
+}
