@@ -1,0 +1,17 @@
+import './src/utils/polyfills';
+import {Navigation} from 'react-native-navigation';
+import {withProviders} from './src/components/withProviders';
+import {screens} from './src/screens';
+import {listenForMagicLinks} from './src/services/magicLink';
+import {watchConnection} from './src/utils/connection';
+import {showBootRoot} from './src/utils/navigation/roots';
+import {refetchOnForeground} from './src/utils/queryClient';
+
+for (const [name, load] of Object.entries(screens)) {
+    Navigation.registerComponent(name, () => withProviders(load()), load);
+}
+
+watchConnection();
+refetchOnForeground();
+listenForMagicLinks();
+Navigation.events().registerAppLaunchedListener(showBootRoot);

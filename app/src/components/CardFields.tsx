@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {type CardForm, formatCardNumber, formatExpiry, typedCardBrand} from '../services/cardForm';
+import {useServerConfig} from '../services/serverConfig';
+import {space} from '../styles/theme';
+import {Block} from './Block';
+import {FormField} from './FormField';
+import {Text} from './Text';
+
+export function CardFields({form: {control}}: {form: CardForm}): ReactElement {
+    const brand = typedCardBrand(useWatch({control, name: 'number'}));
+    const isTest = useServerConfig()?.test_payments;
+    const digits = {control, inputMode: 'numeric', autoCorrect: false} as const;
+    return (
+        <Block>
+            <FormField
+                {...digits}
+                name="number"
+                label="Card number"
+                autoComplete="cc-number"
+                format={formatCardNumber}
+            />
+            <View style={styles.pair}>
+                <FormField
+                    {...digits}
+                    name="expiry"
+                    label="Expiry"
+                    placeholder="MM/YY"
+                    autoComplete="cc-exp"
+                    format={formatExpiry}
+                    containerStyle={styles.half}
+                />
+                <FormField
+                    {...digits}
+                    name="cvc"
+                    label="Security code"
+                    autoComplete="cc-csc"
+                    maxLength={4}
+                    containerStyle={styles.half}
+                />
+            </View>
+            {(brand || isTest) && (
+                <Text variant="detail" color="muted">
+                    {brand ?? 'Try 4242 4242 4242 4242, with any future date and any code.'}
+                </Text>
+            )}
+        </Block>
+    );
+}
+
+const styles = StyleSheet.create({
+    pair: {flexDirection: 'row', gap: space.md},
+    half: {flex: 1},
+});

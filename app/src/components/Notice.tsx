@@ -1,0 +1,67 @@
+import {useTheme} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../styles/theme';
+import {type Tone, TONES} from '../styles/tones';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const ICONS: Record<Tone, IconName> = {
+    info: 'info-circle',
+    warning: 'exclamation-triangle',
+    error: 'exclamation-circle',
+    success: 'check-circle',
+    neutral: 'info-circle',
+};
+
+export interface Action {
+    title: string;
+    onPress(): void;
+}
+
+interface Props {
+    tone?: Tone;
+    icon?: IconName;
+    title?: string;
+    message: string;
+    action?: Action;
+}
+
+/** A strip across the screen. */
+export function Notice({tone = 'info', icon = ICONS[tone], title, message, action}: Props): ReactElement {
+    const {colors} = useTheme().theme;
+    const {ground, ink} = TONES[tone];
+    return (
+        <View
+            role={tone === 'error' || tone === 'warning' ? 'alert' : 'status'}
+            aria-live="polite"
+            style={[styles.notice, {backgroundColor: colors[ground]}]}>
+            <Icon name={icon} size={16} color={ink} />
+            <View style={styles.words}>
+                {!!title && (
+                    <Text variant="strong" color={ink}>
+                        {title}
+                    </Text>
+                )}
+                <Text variant="detail" color={ink}>
+                    {message}
+                </Text>
+            </View>
+            {action && (
+                <Touchable onPress={action.onPress} style={styles.action}>
+                    <Text variant="label" color={ink} centered style={styles.link}>
+                        {action.title}
+                    </Text>
+                </Touchable>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    notice: {flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg},
+    words: {flex: 1, gap: 2, paddingVertical: space.sm},
+    action: {maxWidth: '35%'},
+    link: {textDecorationLine: 'underline'},
+});

@@ -1,0 +1,19 @@
+import {ThemeProvider} from '@rneui/themed';
+import {QueryClientProvider} from '@tanstack/react-query';
+import type {ComponentType, ReactElement} from 'react';
+import {useColorScheme} from 'react-native';
+import {themes} from '../styles/theme';
+import {queryClient} from '../utils/queryClient';
+
+/** Each screen is a React root of its own. */
+export function withProviders<Props extends object>(Content: ComponentType<Props>): ComponentType<Props> {
+    return function Providers(props: Props): ReactElement {
+        return (
+            <QueryClientProvider client={queryClient}>
+                <ThemeProvider theme={useColorScheme() === 'dark' ? themes.dark : themes.light}>
+                    <Content {...props} />
+                </ThemeProvider>
+            </QueryClientProvider>
+        );
+    };
+}

@@ -1,0 +1,80 @@
+import type {Menu} from '@click-collect/core/entities/menu';
+import {MAX_LINE_QUANTITY, type Order, type OrderLine} from '@click-collect/core/entities/order';
+import {lineTotal, priceLine} from '@click-collect/core/rules/totals';
+import {createAccountStore} from '../utils/accountStore';
+
+/** What the menu did to a line since the customer chose it: a new price for each one, or none if it is gone. */
+export interface CartChange {
+    name: string;
+    price: {from: number; to: number} | null;
+}
+
+export interface Cart {
+    restaurant: {id: string; name: string} | null;
+    lines: OrderLine[];
+    /** Kept until they are acknowledged or paid. */
+    changes: CartChange[];
+}
+
+export const cartStore = createAccountStore<Cart>('cart', {restaurant: null, lines: [], changes: []});
+
+/** The same item with the same options is one line. */
+export function lineKey({item_id, option_ids}: OrderLine): string {
+    return [item_id, ...[...option_ids].sort()].join();
+}
+
+export function itemCount(lines: readonly OrderLine[]): number {
+    return lines.reduce((count, {qty}) => count + qty, 0);
+}
+
+/** A cart from another restaurant is replaced. */
+export function addToCart(restaurant: {id: string; name: string}, added: OrderLine): void {
+    const cart = cartStore.get();
+    const lines = cart.restaurant?.id === restaurant.id ? cart.lines : [];
+    const twin = lines.find(line => lineKey(line) === lineKey(added));
+    void cartStore.save({
+        restaurant,
+        lines: twin
+            ? lines.map(line =>
+                  line === twin ? {...added, qty: Math.min(twin.qty + added.qty, MAX_LINE_QUANTITY)} : line,
+              )
+            : [...lines, added],
+        changes: lines.length > 0 ? cart.changes : [],
+    });
+}
+
+/** 0 removes the line. */
+export function setQuantity(key: string, qty: number): void {
+    const lines = cartStore.get().lines.map(line => (lineKey(line) === key ? {...line, qty} : line));
+    void cartStore.save({lines: lines.filter(line => line.qty > 0)});
+}
+
+/** Brings the cart in line with a fresh menu, and notes what that changed. */
+export function repriceCart({restaurant, categories}: Menu): void {
+    const cart = cartStore.get();
+    if (cart.restaurant?.id !== restaurant.id) {
+        return;
+    }
+    const items = new Map(categories.flatMap(category => category.items.map(item => [item.id, item])));
+    const changes = [...cart.changes];
+    const lines = cart.lines.flatMap(line => {
+        const fresh = priceLine(line, items.get(line.item_id));
+        const price = fresh && {from: lineTotal({...line, qty: 1}), to: lineTotal({...fresh, qty: 1})};
+        if (!price || price.from !== price.to) {
+            changes.push({name: line.name_snapshot, price});
+        }
+        return fresh ?? [];
+    });
+    void cartStore.save({lines, changes});
+}
+
+export function acknowledgeCartChanges(): void {
+    void cartStore.save({changes: []});
+}
+
+/** Whatever was added while the payment was being checked stays. */
+export function removePaidLines(order: Order): Promise<void> {
+    const paid = new Map(order.lines.map(line => [lineKey(line), line.qty]));
+    const lines = cartStore.get().lines.map(line => ({...line, qty: line.qty - (paid.get(lineKey(line)) ?? 0)}));
+    return cartStore.save({lines: lines.filter(line => line.qty > 0), changes: []});
+}

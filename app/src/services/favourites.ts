@@ -1,0 +1,26 @@
+import {type Restaurant, restaurantList} from '@click-collect/core/entities/restaurant';
+import {useMutation, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {api, nothing} from '../utils/http';
+import {showFailure} from '../utils/navigation/overlays';
+import {queryClient} from '../utils/queryClient';
+
+const queryKey = ['favourites'];
+
+export function useFavourites(): UseQueryResult<Restaurant[]> {
+    return useQuery({queryKey, queryFn: async () => (await api('GET /favourites', restaurantList)).restaurants});
+}
+
+/** The heart follows the tap at once, and goes back if the server does not. */
+export function useHeart(restaurant: Restaurant): {isFavourite: boolean; toggle(): void} {
+    const isSaved = useFavourites().data?.some(({id}) => id === restaurant.id) ?? false;
+    const {mutate, isPending, variables} = useMutation({
+        scope: {id: `favourite-${restaurant.id}`},
+        async mutationFn(wanted: boolean) {
+            await api(`${wanted ? 'PUT' : 'DELETE'} /favourites/${restaurant.id}`, nothing);
+            await queryClient.invalidateQueries({queryKey});
+        },
+        onError: showFailure,
+    });
+    const isFavourite = isPending ? variables : isSaved;
+    return {isFavourite, toggle: () => mutate(!isFavourite)};
+}

@@ -1,0 +1,42 @@
+import {SECOND} from '@click-collect/core/rules/durations';
+import type {LiveMessage} from '@click-collect/core/entities/live';
+import {api, nothing} from '../utils/http';
+import type {PushChannel} from '../utils/pushChannel';
+import {queryClient} from '../utils/queryClient';
+
+const REGISTER_AGAIN_MS = 10 * SECOND;
+
+function refetchAfter(message: LiveMessage): void {
+    if (message.type !== 'heartbeat') {
+        void queryClient.invalidateQueries({queryKey: ['orders']});
+        void queryClient.invalidateQueries({
+            queryKey: message.type === 'order' ? ['order', message.order_id] : ['order'],
+        });
+    }
+}
+
+/** Hurries the order queries along until the returned function is called. They poll as well, so push may fail. */
+export function followLiveUpdates(channel: PushChannel): () => void {
+    let stopped = false;
+    let stopListening: (() => void) | undefined;
+    let retry: ReturnType<typeof setTimeout> | undefined;
+
+    async function register(): Promise<void> {
+        try {
+            const push_token = await channel.register();
+            if (push_token && !stopped) {
+                await api('PUT /me/push-token', nothing, {body: {push_token}});
+                stopListening = stopped ? undefined : channel.onMessage(refetchAfter);
+            }
+        } catch {
+            retry = stopped ? undefined : setTimeout(register, REGISTER_AGAIN_MS);
+        }
+    }
+
+    void register();
+    return () => {
+        stopped = true;
+        clearTimeout(retry);
+        stopListening?.();
+    };
+}

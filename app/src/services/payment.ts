@@ -1,0 +1,5 @@
+import {createAccountStore} from '../utils/accountStore';
+
+export const paymentStore = createAccountStore('payment', {});
+
+export function resumePayment(): void {}

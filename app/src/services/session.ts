@@ -1,0 +1,112 @@
+import {type Profile, profile as profileEntity, type SignedIn} from '@click-collect/core/entities/account';
+import {Navigation} from 'react-native-navigation';
+import {eraseAccountStores} from '../utils/accountStore';
+import {api, nothing, setBearer} from '../utils/http';
+import {hideToast} from '../utils/navigation/overlays';
+import {showCustomerRoot, showScreenAsRoot, showStaffRoot} from '../utils/navigation/roots';
+import {socketPushChannel} from '../utils/pushChannel';
+import {eraseQueryCache, openQueryCache} from '../utils/queryClient';
+import {eraseSignIn, readSignIn, writeSignIn} from '../utils/secureStore';
+import {cartStore} from './cart';
+import {followLiveUpdates} from './liveUpdates';
+import {paymentStore, resumePayment} from './payment';
+import {profileStore} from './profile';
+import {locationStore} from './savedLocation';
+import {prefetchTowns} from './towns';
+import {resumeTopUp, walletStore} from './wallet';
+
+const ACCOUNT_STORES = [cartStore, paymentStore, locationStore, walletStore];
+
+let current: SignedIn | null = null;
+let stopLiveUpdates: (() => void) | undefined;
+let closeQueryCache: (() => void) | undefined;
+
+function adoptToken(signedIn: SignedIn): void {
+    current = signedIn;
+    profileStore.setState({profile: signedIn.profile});
+    setBearer({
+        token: signedIn.token,
+        onRefused: () => void endSession('Your sign-in has ended. Please sign in again.'),
+    });
+    stopLiveUpdates?.();
+    stopLiveUpdates = followLiveUpdates(socketPushChannel(signedIn.token));
+}
+
+function closeAccount(): void {
+    current = null;
+    setBearer(null);
+    stopLiveUpdates?.();
+    closeQueryCache?.();
+    ACCOUNT_STORES.forEach(store => store.close());
+}
+
+async function openAccount(signedIn: SignedIn): Promise<void> {
+    closeAccount();
+    const {id, role} = signedIn.profile;
+    [closeQueryCache] = await Promise.all([openQueryCache(id), ...ACCOUNT_STORES.map(store => store.open(id))]);
+    adoptToken(signedIn);
+    if (role === 'staff') {
+        return showStaffRoot();
+    }
+    void prefetchTowns();
+    void resumeTopUp();
+    await (locationStore.get().location ? showCustomerRoot() : showScreenAsRoot('Location/Prompt'));
+    resumePayment();
+}
+
+async function endSession(reason?: string): Promise<void> {
+    closeAccount();
+    hideToast();
+    void Navigation.dismissAllOverlays();
+    await eraseSignIn();
+    await showScreenAsRoot('SignIn/Welcome', {reason});
+}
+
+/** After any kind of sign-in. A new token for the account that is open leaves its screens as they are. */
+export async function startSession(signedIn: SignedIn): Promise<void> {
+    await writeSignIn(signedIn);
+    if (current) {
+        revokeToken();
+    }
+    return current?.profile.id === signedIn.profile.id ? adoptToken(signedIn) : openAccount(signedIn);
+}
+
+export async function updateProfile(profile: Profile): Promise<void> {
+    if (current?.profile.id === profile.id) {
+        const hasMoved = current.profile.restaurant_id !== profile.restaurant_id;
+        current = {...current, profile};
+        profileStore.setState({profile});
+        await Promise.all([writeSignIn(current), hasMoved && openAccount(current)]);
+    }
+}
+
+/** Opens from what the device holds, without waiting for the network. */
+export async function resumeSession(): Promise<void> {
+    // A keychain that cannot be read, as after a restore onto another phone, means signing in again.
+    const signedIn = await readSignIn().catch(() => null);
+    if (!signedIn) {
+        return showScreenAsRoot('SignIn/Welcome');
+    }
+    await openAccount(signedIn);
+    await api('GET /me', profileEntity).then(updateProfile, () => undefined);
+}
+
+/** Not waited for: signing out works offline too. */
+function revokeToken(): void {
+    api('POST /auth/logout', nothing).catch(() => undefined);
+}
+
+/** The cart and a pending payment stay for the account's return; cached orders, which hold codes, do not. */
+export async function signOut(): Promise<void> {
+    const accountId = current?.profile.id;
+    revokeToken();
+    await endSession();
+    await (accountId && eraseQueryCache(accountId));
+}
+
+/** Once the server has deleted the account. */
+export async function forgetAccount(): Promise<void> {
+    const accountId = current?.profile.id;
+    await endSession('Your account has been deleted.');
+    await (accountId && eraseAccountStores(accountId));
+}

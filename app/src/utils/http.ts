@@ -1,0 +1,100 @@
+import {type ErrorCode, type ErrorDetails, errorReply} from '@click-collect/core/entities/error';
+import {SECOND} from '@click-collect/core/rules/durations';
+import {z} from 'zod';
+import {checkConnection} from './connection';
+import {timedFetch} from './timedFetch';
+
+const TIME_LIMIT_MS = 15 * SECOND;
+
+const NO_ANSWER = {
+    timeout: 'The server took too long to answer.',
+    unreachable: 'The server cannot be reached. Check your connection.',
+    unreadable: 'The server gave an answer that this app cannot read.',
+};
+
+export class ApiError extends Error {
+    constructor(
+        readonly code: ErrorCode | keyof typeof NO_ANSWER,
+        message: string,
+        readonly details?: ErrorDetails,
+    ) {
+        super(message);
+    }
+
+    /** False when the request may or may not have been carried out. */
+    get isRefusal(): boolean {
+        return !(this.code in NO_ANSWER) && this.code !== 'server_error';
+    }
+}
+
+export function hasCode(error: unknown, ...codes: ApiError['code'][]): error is ApiError {
+    return error instanceof ApiError && codes.includes(error.code);
+}
+
+interface Bearer {
+    token: string;
+    onRefused(): void;
+}
+
+let bearer: Bearer | null = null;
+
+export function setBearer(next: Bearer | null): void {
+    bearer = next;
+}
+
+function noAnswer(code: keyof typeof NO_ANSWER): ApiError {
+    checkConnection();
+    return new ApiError(code, NO_ANSWER[code]);
+}
+
+function parseReply<T>(schema: z.ZodType<T>, text: string): T {
+    try {
+        return schema.parse(text ? JSON.parse(text) : undefined);
+    } catch {
+        throw noAnswer('unreadable');
+    }
+}
+
+/** For a reply with no body. */
+export const nothing = z.unknown();
+
+interface RequestOptions {
+    query?: Record<string, string | number | undefined>;
+    body?: unknown;
+    idempotencyKey?: string;
+}
+
+/** `api('GET /wallet', wallet)` gives the reply as that entity, or throws an `ApiError` with a message fit to show. */
+export async function api<T>(
+    route: `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`,
+    schema: z.ZodType<T>,
+    {query = {}, body, idempotencyKey}: RequestOptions = {},
+): Promise<T> {
+    const [method, path] = route.split(' ');
+    const search = Object.entries(query)
+        .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
+        .join('&');
+    const sentAs = bearer;
+    const headers = {
+        ...(sentAs && {Authorization: `Bearer ${sentAs.token}`}),
+        ...(body !== undefined && {'Content-Type': 'application/json'}),
+        ...(idempotencyKey && {'Idempotency-Key': idempotencyKey}),
+    };
+    const init = {method, headers, body: JSON.stringify(body)};
+    const reply = await timedFetch(`${path}${search && `?${search}`}`, init, TIME_LIMIT_MS);
+    if (typeof reply === 'string') {
+        throw noAnswer(reply);
+    }
+    // A late reply must not reach the caches of whoever has signed in since.
+    if (sentAs && sentAs !== bearer) {
+        throw new ApiError('unreachable', NO_ANSWER.unreachable);
+    }
+    if (reply.status < 400) {
+        return parseReply(schema, reply.text);
+    }
+    const {code, message, details} = parseReply(errorReply, reply.text).error;
+    if (code === 'unauthorized') {
+        sentAs?.onRefused();
+    }
+    throw new ApiError(code as ErrorCode, message, details);
+}

@@ -1,0 +1,57 @@
+import {type Layout, Navigation, type Options, OptionsModalPresentationStyle} from 'react-native-navigation';
+import type {ScreenName, ScreenProps} from './screenProps';
+
+/** A screen's name, then its props unless it needs none. */
+export type Destination = {
+    [Name in ScreenName]: Record<never, never> extends ScreenProps[Name]
+        ? [name: Name, props?: ScreenProps[Name]]
+        : [name: Name, props: ScreenProps[Name]];
+}[ScreenName];
+
+export const CANCEL_BUTTON = 'cancel';
+
+export const TRANSPARENT: Options = {layout: {backgroundColor: 'transparent', componentBackgroundColor: 'transparent'}};
+
+export function layoutOf([name, passProps]: Destination, options?: Options): Layout {
+    return {component: {name, passProps, options}};
+}
+
+let isOpening = false;
+
+/** A double tap would otherwise open a screen twice. */
+function openOnce(open: () => Promise<unknown>): void {
+    if (!isOpening) {
+        isOpening = true;
+        void open().finally(() => (isOpening = false));
+    }
+}
+
+/** For details. */
+export function push(from: string, ...destination: Destination): void {
+    openOnce(() => Navigation.push(from, layoutOf(destination)));
+}
+
+/** For creating and editing. The screen answers its Cancel button with `useCancelButton`. */
+export function showModal(...destination: Destination): void {
+    const screen = layoutOf(destination, {
+        topBar: {leftButtons: [{id: CANCEL_BUTTON, text: 'Cancel'}]},
+        // Leaving goes through Cancel, which can ask before typed text is lost.
+        modal: {swipeToDismiss: false},
+        hardwareBackButton: {dismissModalOnPress: false},
+    });
+    openOnce(() => Navigation.showModal({stack: {children: [screen]}}));
+}
+
+export function showSheet(...destination: Destination): void {
+    const modalPresentationStyle = OptionsModalPresentationStyle.overCurrentContext;
+    openOnce(() => Navigation.showModal(layoutOf(destination, {...TRANSPARENT, modalPresentationStyle})));
+}
+
+export function dismissModal(componentId: string): void {
+    // It rejects when the modal has already gone, as after a double tap.
+    Navigation.dismissModal(componentId).catch(() => undefined);
+}
+
+export function titled(text: string): Options {
+    return {topBar: {title: {text}}};
+}

@@ -1,0 +1,45 @@
+import {Navigation} from 'react-native-navigation';
+import {layoutOf, TRANSPARENT} from './commands';
+import type {DialogChoice, ScreenProps} from './screenProps';
+
+interface Question {
+    title: string;
+    message?: string;
+    dismissLabel?: string;
+}
+
+/** Gives the choice that was tapped, or null. */
+export function choose<T extends DialogChoice>(question: Question, choices: T[]): Promise<T | null> {
+    return new Promise(resolve => {
+        const onAnswer = (index: number | null): void => resolve(index === null ? null : (choices[index] ?? null));
+        const props = {dismissLabel: 'Cancel', ...question, choices, onAnswer};
+        void Navigation.showOverlay(layoutOf(['Overlays/Dialog', props], TRANSPARENT));
+    });
+}
+
+export async function confirm(question: Question, choice: DialogChoice): Promise<boolean> {
+    return (await choose(question, [choice])) !== null;
+}
+
+let toastCount = 0;
+let shownToast: string | null = null;
+
+export function hideToast(): void {
+    if (shownToast) {
+        void Navigation.dismissOverlay(shownToast);
+        shownToast = null;
+    }
+}
+
+/** A notification inside the app. It replaces the one before. */
+export function showToast(passProps: ScreenProps['Overlays/Toast']): void {
+    hideToast();
+    shownToast = `toast-${++toastCount}`;
+    const options = {...TRANSPARENT, overlay: {interceptTouchOutside: false}};
+    void Navigation.showOverlay({component: {id: shownToast, name: 'Overlays/Toast', passProps, options}});
+}
+
+/** For a failed action that has no form to show its error in. */
+export function showFailure(error: Error): void {
+    showToast({title: 'That did not work', message: error.message});
+}
