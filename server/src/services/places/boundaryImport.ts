@@ -1,0 +1,100 @@
+import {latitude, longitude} from '@click-collect/core/entities/place';
+import type {Position} from 'geojson';
+import {z} from 'zod';
+import type {Context} from '../../utils/context';
+import {invalid} from '../../utils/refusal';
+import {changeArea} from './areaStore';
+import {misplacement, townWithCode} from './importChecks';
+
+const MAX_LISTED_PROBLEMS = 20;
+
+const position = z
+    .tuple([z.number(), z.number()], z.number())
+    .refine(
+        ([lng, lat]) => longitude.safeParse(lng).success && latitude.safeParse(lat).success,
+        'Expected longitudes and latitudes in degrees (WGS 84)',
+    );
+const ring = z
+    .array(position)
+    .min(4, 'A ring needs at least 4 points')
+    .refine(points => String(points[0]) === String(points.at(-1)), 'A ring must end where it starts');
+const polygon = z.array(ring).min(1);
+
+const polygons = z.discriminatedUnion(
+    'type',
+    [
+        z.object({type: z.literal('Polygon'), coordinates: polygon.transform(rings => [rings])}),
+        z.object({type: z.literal('MultiPolygon'), coordinates: z.array(polygon).min(1)}),
+    ],
+    'Expected a Polygon or a MultiPolygon',
+);
+
+const NO_CODE = 'Expected an "insee" or "code" property';
+const townCode = z
+    .record(z.string(), z.unknown(), NO_CODE)
+    .transform(properties => {
+        const byLowerCase = new Map(Object.entries(properties).map(([key, value]) => [key.toLowerCase(), value]));
+        return byLowerCase.get('insee') ?? byLowerCase.get('code');
+    })
+    .pipe(z.union([z.string(), z.int().transform(String)], NO_CODE));
+
+const features = z.array(z.object({properties: townCode, geometry: polygons}), 'Expected GeoJSON features');
+
+function refusalFor(file: string, problems: string[]): Error {
+    return invalid(
+        [`${file}: nothing was imported`, ...[...new Set(problems)].slice(0, MAX_LISTED_PROBLEMS)].join('\n  '),
+    );
+}
+
+function parseFeatures(file: string, text: string): z.output<typeof features> {
+    let json;
+    try {
+        json = JSON.parse(text);
+    } catch (error) {
+        throw refusalFor(file, [`This is not valid JSON: ${(error as Error).message}`]);
+    }
+    const {data, error} = features.safeParse(json.type === 'Feature' ? [json] : json.features);
+    if (error) {
+        throw refusalFor(
+            file,
+            error.issues.map(({path, message}) =>
+                path.length ? `feature ${Number(path[0]) + 1}: ${message}` : message,
+            ),
+        );
+    }
+    return data;
+}
+
+/** Features of towns that are not covered are skipped, so that a whole department's file will do. */
+export async function importBoundaries(context: Context, file: string, text: string): Promise<string> {
+    const parsed = parseFeatures(file, text);
+    return changeArea(context, async (db, area) => {
+        const boundaries = new Map<string, Position[][][]>();
+        const problems: string[] = [];
+        let skipped = 0;
+        parsed.forEach(({properties: code, geometry: {coordinates}}, index) => {
+            const town = townWithCode(area, code);
+            if (!town || !area.towns.has(town.code)) {
+                skipped++;
+                return;
+            }
+            const [lng, lat] = coordinates[0]![0]![0]!;
+            const problem = misplacement(area, town, {lat, lng});
+            if (problem) {
+                problems.push(`feature ${index + 1}: ${problem}`);
+            }
+            boundaries.set(town.code, [...(boundaries.get(town.code) ?? []), ...coordinates]);
+        });
+        if (boundaries.size === 0) {
+            problems.push('No feature has the code of a covered town; "area show" lists them');
+        }
+        if (problems.length > 0) {
+            throw refusalFor(file, problems);
+        }
+        for (const [code, coordinates] of boundaries) {
+            const boundary = JSON.stringify({type: 'MultiPolygon', coordinates});
+            await db.updateTable('area_towns').set({boundary}).where('code', '=', code).execute();
+        }
+        return `Boundaries imported: ${boundaries.size}. Features skipped, as their towns are not covered: ${skipped}.`;
+    });
+}
