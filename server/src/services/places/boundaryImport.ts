@@ -4,7 +4,8 @@ import {z} from 'zod';
 import type {Context} from '../../utils/context';
 import {invalid} from '../../utils/refusal';
 import {changeArea} from './areaStore';
-import {misplacement, townWithCode} from './importChecks';
+import {misplacement} from './pointChecks';
+import {townWithCode} from './townLookup';
 
 const MAX_LISTED_PROBLEMS = 20;
 

@@ -7,11 +7,10 @@ import type {Context} from '../../utils/context';
 import {numberCell} from '../../utils/csv/cells';
 import {readCsv, type RowProblem} from '../../utils/csv/read';
 import type {Database} from '../../utils/database/tables';
-import {type Town, townList} from '../../utils/townList';
+import type {Town} from '../../utils/townList';
 import {type Area, type AreaTown, changeArea, coverTown} from './areaStore';
-import {spellingKey, withoutLinks} from './geocoder/names';
-import {lookUpExactly} from './geocoder/search';
-import {looksSwapped, misplacement, ownTownCode, townWithCode} from './importChecks';
+import {looksSwapped, misplacement} from './pointChecks';
+import {communesNamed, nameKey, ownTownCode, townWithCode} from './townLookup';
 
 const SAME_TOWN_KM = 10;
 
@@ -31,23 +30,15 @@ type Change =
     | {kind: 'district'; town: Town; name: string; point: Point | null}
     | {kind: 'centre' | 'town'; town: Town; point: Point};
 
-function nameKey(name: string): string {
-    const words = foldPlaceText(name).split(' ');
-    return spellingKey(withoutLinks(words)) || spellingKey(words);
-}
-
 /** A row without a code may still be a French commune, which must not become a second town of that name. */
 function townToAdd(area: Area, {name, postcodes}: PlaceRow, point: Point): Town {
-    const {communes, names} = townList();
-    const commune = lookUpExactly(names.bySpelling, nameKey(name))
-        .map(({place}) => communes[place]!)
-        .find(town => {
-            const centre = area.centreOf(town);
-            const isHere = centre
-                ? distanceKm(centre, point) <= SAME_TOWN_KM
-                : town.postcodes.some(code => postcodes?.includes(code));
-            return nameKey(town.name) === nameKey(name) && (isHere || area.towns.has(town.code));
-        });
+    const commune = communesNamed(name).find(town => {
+        const centre = area.centreOf(town);
+        const isHere = centre
+            ? distanceKm(centre, point) <= SAME_TOWN_KM
+            : town.postcodes.some(code => postcodes?.includes(code));
+        return isHere || area.towns.has(town.code);
+    });
     const code = ownTownCode(name);
     return (
         commune ?? {

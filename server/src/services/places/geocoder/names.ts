@@ -8,12 +8,14 @@ export const Form = {
     full: 0,
     /** Without its article or its linking words: "Bouscat", "Aix Provence". */
     loose: 1,
+    /** A district beside its town: "Bordeaux Caudéran". */
+    withTown: 2,
     /** A commune that has merged into this one. */
-    former: 2,
+    former: 3,
     /** Its first words: "Saint-Médard", "La Teste". */
-    short: 3,
+    short: 4,
     /** Its last words: "Cap-Ferret". */
-    tail: 4,
+    tail: 5,
 } as const;
 export type Form = (typeof Form)[keyof typeof Form];
 

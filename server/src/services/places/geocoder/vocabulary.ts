@@ -19,8 +19,14 @@ export const STREET_TYPES = words(`
 export const FILLERS = words(`
     cedex cdx bp cs tsa france fr fra metropolitaine bis ter quater er ere eme ieme em nd nde arrondissement arr arrt ardt
     ii iii iv vi vii viii ix xi xii xiii xiv xv xvi xvii xviii xix xx appartement appt apt app etage escalier no numero
-    adresse cp code postal departement dept dpt ville commune centre quartier mairie gare aeroport metropole
+    adresse cp code postal departement dept dpt ville commune centre quartier metropole sud est ouest
     je suis habite vis moi chez dans`);
+
+/** As harmless beside a town's name, but a district's name may begin with one. */
+export const LANDMARKS = words('gare aeroport mairie');
+
+/** Links that lead from a street to its town: "avenue de Bordeaux à Carbon-Blanc". */
+export const LOCATIVES = words('a au aux');
 
 /** "Cestas, près de Bordeaux" is not in Bordeaux. */
 export const NEARNESS = words('pres proche cote vers autour environs banlieue near');
@@ -31,7 +37,7 @@ export const STREET_NAME_OPENERS = new Set([
     ...words(`
     general gal gen marechal mal president pdt docteur dr professeur pr colonel commandant cdt capitaine lieutenant amiral
     sergent abbe cardinal chanoine pere frere freres soeur monseigneur roi reine duc comte maitre doyen recteur notre
-    grand grande grands grandes petit petite petits petites vieux vieille vieilles vieil haut haute hauts bas basse beau
+    grand grande grands grandes petit petite petits petites vieux vieille vieilles vieil haut hauts bas beau
     bel belle bon bons bonne ancien ancienne anciens nouveau nouvelle deux trois quatre cinq sept
     adolphe adrien aime alain albert alexandre alexis alfred alphonse ambroise amedee anatole andre anne antoine aristide
     armand arthur auguste augustin baptiste benjamin benoit bernard bertrand blaise camille charles christophe claude

@@ -1,22 +1,10 @@
 import type {Point} from '@click-collect/core/entities/place';
 import {distanceKm} from '@click-collect/core/rules/distance';
-import {foldPlaceText} from '@click-collect/core/rules/placeText';
-import {type Town, townList} from '../../utils/townList';
+import type {Town} from '../../utils/townList';
 import {type Area, borrowCentre} from './areaStore';
 
 const FAR_FROM_CENTRE_KM = 50;
 const FAR_FROM_BORROWED_CENTRE_KM = 150;
-
-/** The code of a town that the operator has added: "Saint-Josse" gives `saint-josse`. */
-export function ownTownCode(name: string): string {
-    return foldPlaceText(name).replaceAll(' ', '-');
-}
-
-/** Spreadsheets drop the leading zero of an INSEE code. An added town's name will do for its code. */
-export function townWithCode(area: Area, typed: string): Town | undefined {
-    const code = typed.trim().toUpperCase().padStart(5, '0');
-    return area.towns.get(ownTownCode(typed)) ?? area.towns.get(code) ?? townList().byCode.get(code);
-}
 
 export function looksSwapped(point: Point, near: Point): boolean {
     const isNear = (from: Point): boolean => distanceKm(from, near) <= FAR_FROM_BORROWED_CENTRE_KM;

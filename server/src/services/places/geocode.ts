@@ -1,0 +1,30 @@
+import type {GeocodeReply, Place} from '@click-collect/core/entities/place';
+import {type Town, townList} from '../../utils/townList';
+import type {Area} from './areaStore';
+import {decide} from './geocoder/decide';
+import {type Entry, gazetteerOf} from './geocoder/gazetteer';
+import {readingsIn} from './geocoder/readings';
+
+/** A covered town's postcode is familiar to its users; for any other, the department says more. */
+export function townLabel({name, postcodes, department}: Town, covered: boolean): string {
+    const where = [postcodes[0], !covered && department && townList().departments[department]];
+    const shown = where.filter(part => part && part !== name);
+    return shown.length > 0 ? `${name} (${shown.join(', ')})` : name;
+}
+
+function placeOf({town, district, covered, centre}: Entry): Place {
+    return {
+        code: town.code,
+        kind: district ? 'district' : 'town',
+        name: district ?? town.name,
+        label: district ? `${district}, ${town.name}` : townLabel(town, covered),
+        covered,
+        lat: centre?.lat ?? null,
+        lng: centre?.lng ?? null,
+    };
+}
+
+export function geocode(area: Area, text: string): GeocodeReply {
+    const {match, entries} = decide(readingsIn(gazetteerOf(area), text));
+    return {match, places: entries.map(placeOf)};
+}

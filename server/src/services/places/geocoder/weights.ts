@@ -1,0 +1,80 @@
+import type {Fit} from './clues';
+import type {Entry} from './gazetteer';
+import {Form} from './names';
+
+/**
+ * A reading's score is its costs less its place's prominence, and the lowest wins. One point is what a tenfold
+ * population is worth. Prominence runs from 2 to 8, so it never makes up for a whole word or a whole edit.
+ */
+const PROMINENCE = {least: 2, most: 5.5, district: 3.9, covered: 8};
+
+export const MOST_PROMINENCE = PROMINENCE.covered;
+
+export function prominenceOf({town, district, covered}: Entry): number {
+    if (covered) {
+        return district ? PROMINENCE.district : PROMINENCE.covered;
+    }
+    return Math.min(PROMINENCE.most, Math.max(PROMINENCE.least, Math.log10(town.population)));
+}
+
+export const SPELLING_COST = {
+    /** One edit that does not change the sound. */
+    slip: 7,
+    unfinished: 8,
+    edit: 10,
+    byEar: 11,
+    /** Added when it is only a part of a name, or an old name, that is misspelt. */
+    ofPartialName: 5,
+};
+
+export const FORM_COST: Record<Form, number> = {
+    [Form.full]: 0,
+    [Form.loose]: 1,
+    [Form.withTown]: 0,
+    [Form.former]: 2.5,
+    [Form.short]: 3,
+    [Form.tail]: 7,
+};
+
+/** Low enough for a covered town's short name to outrank any outside town's full name. */
+export const COVERED_SHORT_NAME_COST = 1.4;
+
+export const CONTEXT_COST = {
+    /** Each word that the reading leaves unexplained: this is what makes the longest name win. */
+    plainWord: 7,
+    filler: 5,
+    /** An unexplained word touches the name, which may be part of a longer, misspelt one. */
+    attachedWord: 18,
+    /** "Près de Bordeaux". */
+    onlyNearby: 10,
+    /** "Marne" in "Villiers-sur-Marne" is rather the name's end than a department. */
+    territory: 4,
+    /** A postcode with no name. */
+    noName: 4,
+};
+
+export const FIT_COST: Record<Fit, number> = {
+    agrees: 0,
+    neutral: 0,
+    otherTown: 10,
+    otherDepartment: 22,
+    otherCountry: Infinity,
+};
+
+/** A match is believed while its name's cost, less prominence, is at most `base + perLetter × letters`. */
+export const TOLERANCE = {
+    /** The words stand by themselves. */
+    clear: {base: 1, perLetter: 2},
+    /** They may be the end of a street's name, or part of some other phrase. */
+    crowded: {base: -5, perLetter: 1.5},
+    /** They probably are the end of a street's name: only a large town, spelt right, is believed. */
+    streetLike: {base: -4, perLetter: 0},
+};
+
+export const TOLERANCE_WHEN_CLUE_AGREES = 10;
+
+/** How far the best reading must lead the next town's, for the geocoder to be sure. */
+export const SURE_LEAD = {overHomonym: 1, overCoveredTown: 3.5, whenMisspelt: 4.5, overOtherWords: 6};
+
+/** Readings further than this behind the best are not offered. */
+export const OFFERED_WITHIN = 11;

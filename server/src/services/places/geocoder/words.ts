@@ -1,0 +1,56 @@
+import {foldPlaceText} from '@click-collect/core/rules/placeText';
+import {FILLERS, LANDMARKS, LINKS, STREET_TYPES} from './vocabulary';
+
+export interface Word {
+    text: string;
+    /** A `mark` is a number or a stray letter; a `plain` word is one that only a name can explain. */
+    kind: 'mark' | 'link' | 'streetType' | 'filler' | 'plain';
+    /** The first of the text, or the first after a comma or the like. */
+    opensPart: boolean;
+    /** The street whose name may run up to this word: where it starts, and whether it already has a name. */
+    street: {start: number; named: boolean} | null;
+}
+
+const BREAK = /[,;:()[\]|\n]|\s[-–—/]/;
+
+function kindOf(text: string): Word['kind'] {
+    if (LINKS.has(text)) {
+        return 'link';
+    }
+    if (STREET_TYPES.has(text)) {
+        return 'streetType';
+    }
+    if (/^(\d+|[a-z])$/.test(text)) {
+        return 'mark';
+    }
+    return FILLERS.has(text) || LANDMARKS.has(text) ? 'filler' : 'plain';
+}
+
+function split(part: string): string[] {
+    // On a French keyboard, é and è share their keys with 2 and 7.
+    const folded = foldPlaceText(part).replace(/(?<=[a-z])[27](?=[a-z]{3})/g, 'e');
+    return folded.replace(/\b(lieu) (dit)\b/, '$1$2').match(/\d+|[^\d ]+/g) ?? [];
+}
+
+/** The street that is still running after the last of these words. */
+function streetAfter(words: Word[]): Word['street'] {
+    const [before, last] = [words.at(-2), words.at(-1)!];
+    // In "impasse du Clos", the second street type is the first one's name.
+    if (last.kind === 'streetType' && (!last.street || (last.street.named && before?.kind !== 'link'))) {
+        return {start: words.length - 1, named: /^grande?$/.test(before?.text ?? '')};
+    }
+    if (!last.street || /^\d{5}$/.test(last.text)) {
+        return null;
+    }
+    return {start: last.street.start, named: last.street.named || last.kind !== 'link'};
+}
+
+export function wordsOf(text: string): Word[] {
+    const words: Word[] = [];
+    for (const part of text.split(BREAK)) {
+        split(part).forEach((word, at) => {
+            words.push({text: word, kind: kindOf(word), opensPart: at === 0, street: at ? streetAfter(words) : null});
+        });
+    }
+    return words;
+}

@@ -1,0 +1,37 @@
+/** Strict look-ups for the operator's commands, which must never guess. */
+import {foldPlaceText} from '@click-collect/core/rules/placeText';
+import {type Town, townList} from '../../utils/townList';
+import type {Area} from './areaStore';
+import {spellingKey, withoutLinks} from './geocoder/names';
+import {lookUpExactly} from './geocoder/search';
+
+/** The same for "Le Taillan-Médoc" and "taillan medoc". */
+export function nameKey(name: string): string {
+    const words = foldPlaceText(name).split(' ');
+    return spellingKey(withoutLinks(words)) || spellingKey(words);
+}
+
+/** The largest first. "Le Bouscat" may do without its article, as long as no commune is called "Bouscat". */
+export function communesNamed(name: string): Town[] {
+    const {communes, names} = townList();
+    const alike = lookUpExactly(names.bySpelling, nameKey(name))
+        .map(({place}) => communes[place]!)
+        .filter(town => nameKey(town.name) === nameKey(name))
+        .sort((a, b) => b.population - a.population);
+    const same = alike.filter(town => foldPlaceText(town.name) === foldPlaceText(name));
+    return same.length > 0 ? same : alike;
+}
+
+/** The code of a town that the operator has added: "Saint-Josse" gives `saint-josse`. */
+export function ownTownCode(name: string): string {
+    return foldPlaceText(name).replaceAll(' ', '-');
+}
+
+/** Spreadsheets drop the leading zero of an INSEE code. An added town's name will do for its code. */
+export function townWithCode(area: Area, typed: string): Town | undefined {
+    const code = typed
+        .trim()
+        .toUpperCase()
+        .replace(/^\d{4}$/, '0$&');
+    return area.towns.get(ownTownCode(typed)) ?? area.towns.get(code) ?? townList().byCode.get(code);
+}
