@@ -1,0 +1,14 @@
+import type {ReactElement} from 'react';
+import {signOut} from '../services/session';
+import {confirm} from '../utils/navigation/overlays';
+import {Row} from './Row';
+
+async function askToSignOut(): Promise<void> {
+    if (await confirm({title: 'Sign out of this device?'}, {label: 'Sign out', destructive: true})) {
+        await signOut();
+    }
+}
+
+export function SignOutRow(): ReactElement {
+    return <Row title="Sign out" icon="sign-out-alt" color="error" trailing={null} onPress={askToSignOut} />;
+}

@@ -1,0 +1,22 @@
+import type {TextInputProps} from 'react-native';
+
+const VERBATIM = {autoCapitalize: 'none', autoCorrect: false} as const;
+
+/** Keyboards and autofill hints. */
+export const INPUTS = {
+    name: {autoComplete: 'name', autoCapitalize: 'words'},
+    // Password managers pair a password with the field that is marked as the user name.
+    email: {...VERBATIM, inputMode: 'email', autoComplete: 'email', textContentType: 'username'},
+    currentPassword: {...VERBATIM, secureTextEntry: true, autoComplete: 'current-password'},
+    newPassword: {
+        ...VERBATIM,
+        secureTextEntry: true,
+        autoComplete: 'new-password',
+        placeholder: '8 characters or more',
+    },
+} as const satisfies Record<string, TextInputProps>;
+
+/** Return moves on without closing the keyboard. */
+export function onReturn(focusNext: () => void): TextInputProps {
+    return {enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNext};
+}

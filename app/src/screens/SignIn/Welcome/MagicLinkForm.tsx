@@ -1,0 +1,41 @@
+import {magicLinkRequest} from '@click-collect/core/entities/account';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {type ReactElement, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {Block} from '../../../components/Block';
+import {Notice} from '../../../components/Notice';
+import {SubmitButton} from '../../../components/SubmitButton';
+import {Text} from '../../../components/Text';
+import {useSubmit} from '../../../components/useSubmit';
+import {requestMagicLink} from '../../../services/magicLink';
+import {EmailField, type SharedEmail} from './EmailField';
+
+export function MagicLinkForm({email, onEmail}: SharedEmail): ReactElement {
+    const [sentTo, setSentTo] = useState<string>();
+    const form = useForm({resolver: zodResolver(magicLinkRequest), defaultValues: {email}});
+    const submission = useSubmit(form, async typed => {
+        await requestMagicLink(typed.email);
+        setSentTo(typed.email);
+    });
+    return (
+        <>
+            {!!sentTo && (
+                <Notice
+                    icon="envelope"
+                    title="Check your mail"
+                    message={`If ${sentTo} has an account, a link is on its way. Open it on this device.`}
+                />
+            )}
+            <Block>
+                <Text>We send you a link that signs you in. You can then set a new password under Account.</Text>
+                <EmailField
+                    control={form.control}
+                    onEmail={onEmail}
+                    enterKeyHint="send"
+                    onSubmitEditing={submission.submit}
+                />
+                <SubmitButton title={sentTo ? 'Send another link' : 'Send the link'} {...submission} />
+            </Block>
+        </>
+    );
+}

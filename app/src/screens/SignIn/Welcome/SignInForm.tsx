@@ -1,0 +1,30 @@
+import {signInRequest} from '@click-collect/core/entities/account';
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {Block} from '../../../components/Block';
+import {INPUTS, onReturn} from '../../../components/credentialInputs';
+import {FormField} from '../../../components/FormField';
+import {SubmitButton} from '../../../components/SubmitButton';
+import {useSubmit} from '../../../components/useSubmit';
+import {signIn} from '../../../services/signIn';
+import {EmailField, type SharedEmail} from './EmailField';
+
+export function SignInForm({email, onEmail}: SharedEmail): ReactElement {
+    const form = useForm({resolver: zodResolver(signInRequest), defaultValues: {email, password: ''}});
+    const submission = useSubmit(form, signIn);
+    return (
+        <Block>
+            <EmailField control={form.control} onEmail={onEmail} {...onReturn(() => form.setFocus('password'))} />
+            <FormField
+                control={form.control}
+                name="password"
+                label="Password"
+                {...INPUTS.currentPassword}
+                enterKeyHint="go"
+                onSubmitEditing={submission.submit}
+            />
+            <SubmitButton title="Sign in" {...submission} />
+        </Block>
+    );
+}

@@ -1,0 +1,41 @@
+import {signUpRequest} from '@click-collect/core/entities/account';
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {Block} from '../../../components/Block';
+import {INPUTS, onReturn} from '../../../components/credentialInputs';
+import {FormField} from '../../../components/FormField';
+import {SubmitButton} from '../../../components/SubmitButton';
+import {useSubmit} from '../../../components/useSubmit';
+import {signUp} from '../../../services/signIn';
+import {EmailField, type SharedEmail} from './EmailField';
+
+export function SignUpForm({email, onEmail}: SharedEmail): ReactElement {
+    const form = useForm({
+        resolver: zodResolver(signUpRequest),
+        defaultValues: {display_name: '', email, password: ''},
+    });
+    const {control, setFocus} = form;
+    const submission = useSubmit(form, signUp, {email_taken: 'email'});
+    return (
+        <Block>
+            <FormField
+                control={control}
+                name="display_name"
+                label="Name"
+                {...INPUTS.name}
+                {...onReturn(() => setFocus('email'))}
+            />
+            <EmailField control={control} onEmail={onEmail} {...onReturn(() => setFocus('password'))} />
+            <FormField
+                control={control}
+                name="password"
+                label="Password"
+                {...INPUTS.newPassword}
+                enterKeyHint="go"
+                onSubmitEditing={submission.submit}
+            />
+            <SubmitButton title="Create account" {...submission} />
+        </Block>
+    );
+}
