@@ -5,7 +5,7 @@
 import react from '@vitejs/plugin-react';
 import path from 'node:path';
 import {defineConfig} from 'vite';
-import {version} from './package.json' with {type: 'json'};
+import app from './package.json' with {type: 'json'};
 
 const here = (file: string) => path.join(import.meta.dirname, file);
 
@@ -31,10 +31,10 @@ const extensions = ['.web', ''].flatMap(platform => ['.tsx', '.ts', '.js'].map(t
 const moduleTypes = {'.js': 'jsx'} as const;
 
 export default defineConfig(({mode}) => ({
-    root: here('web'),
     envDir: false,
-    plugins: [react()],
-    define: {global: 'globalThis', __DEV__: mode === 'development', 'import.meta.env.VERSION': `"${version}"`},
+    // The folder named on the command line would override a plain `root`.
+    plugins: [react(), {name: 'page-in-web', config: () => ({root: here('web')})}],
+    define: {global: 'globalThis', __DEV__: mode === 'development', 'import.meta.env.VERSION': `"${app.version}"`},
     resolve: {
         extensions,
         alias: [

@@ -7,9 +7,9 @@
 :root {
     --surface: #fff;
     --ground: #f2f2f7;
-    --line: #d1d1d6;
+    --line: #d5d5da;
     --text: #1c1c1e;
-    --muted: #5c5c63;
+    --muted: #5b5b62;
     --accent: #0b57d0;
 }
 
@@ -17,7 +17,7 @@
     :root {
         --surface: #1c1c1e;
         --ground: #000;
-        --line: #3a3a3c;
+        --line: #3a3a3d;
         --text: #f2f2f7;
         --muted: #aeaeb5;
         --accent: #8ab4f8;

@@ -21,9 +21,7 @@ const events = {
     },
 };
 
-export const OptionsModalPresentationStyle = {overCurrentContext: 'overCurrentContext', fullScreen: 'fullScreen'};
-
-export const OptionsModalTransitionStyle = {crossDissolve: 'crossDissolve'};
+export const OptionsModalPresentationStyle = {overCurrentContext: 'overCurrentContext'};
 
 export const Navigation = {
     ...commands,

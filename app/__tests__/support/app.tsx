@@ -1,0 +1,64 @@
+import {render} from '@testing-library/react-native/pure';
+import {device, signals} from './device';
+import {installDoubles} from './doubles';
+import {mockNavigation} from './navigation';
+import {cutOffApp, repliesArrived} from './network';
+import {fill, seeNo, settle, tap} from './screen';
+
+// These hold none of the app's state. React must outlive a launch, as the renderer does; the rest are slow to load.
+for (const name of ['react', 'zod', 'luxon']) {
+    const library = require(name);
+    jest.doMock(name, () => library);
+}
+
+let running: ReturnType<typeof render> | undefined;
+
+export function killApp() {
+    cutOffApp();
+    running?.unmount();
+    running = undefined;
+    signals.removeAllListeners();
+    device.ringing.clear();
+    jest.clearAllTimers();
+}
+
+/** Starts app/index.js with nothing in memory. Called again, it is a restart: storage and keychain are kept. */
+export async function launch() {
+    killApp();
+    jest.resetModules();
+    installDoubles();
+    const Application = mockNavigation();
+    // Replies and timers change the screen at any moment, so tests wait for what they expect instead of using act().
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    require('../../index');
+    running = render(<Application entryPoint={() => {}} />);
+    await settle();
+}
+
+export function reinstall() {
+    killApp();
+    device.storage.clear();
+    device.keychain.clear();
+    return launch();
+}
+
+/** From Welcome, which it opens first if the app is not running. */
+export async function signIn({email, password}: {email: string; password: string}) {
+    if (!running) {
+        await launch();
+    }
+    await fill('E-mail', email);
+    await fill('Password', password);
+    await tap('Sign in');
+    await seeNo('Password');
+}
+
+/** Lets the app's timers run ahead, a second at a time so that replies arrive in between. The server's clock stays. */
+export async function skipSeconds(seconds: number) {
+    for (let second = 0; second < seconds; second++) {
+        await repliesArrived();
+        await settle();
+        jest.advanceTimersByTime(1000);
+    }
+    await settle();
+}

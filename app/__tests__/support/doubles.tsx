@@ -1,0 +1,183 @@
+// The device's side of each native library. Everything else in the app is real.
+import {useEffect, useState} from 'react';
+import {device, signals} from './device';
+import {network, SERVER_URL} from './network';
+
+const POSITION_ERRORS = {PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3};
+const POSITION_CODES = {denied: 1, unavailable: 2, timeout: 3};
+
+/** Usable by default import and by named imports. */
+const esModule = (main: unknown, named = main) => ({__esModule: true, default: main, ...Object(named)});
+
+function subscribe(event: string, listener: (...details: any[]) => void) {
+    signals.on(event, listener);
+    return {remove: () => void signals.off(event, listener)};
+}
+
+function answerPosition(onSuccess, onError) {
+    const {position} = device;
+    if (typeof position === 'object') {
+        setImmediate(onSuccess, {coords: {latitude: position.lat, longitude: position.lng, accuracy: 20}});
+    } else if (position !== 'never answers') {
+        setImmediate(onError, {...POSITION_ERRORS, code: POSITION_CODES[position], message: position});
+    }
+}
+
+const geolocation = {
+    setRNConfiguration() {},
+    requestAuthorization: (onGranted, onError) =>
+        device.position === 'denied' ? answerPosition(onGranted, onError) : setImmediate(onGranted),
+    getCurrentPosition(onSuccess, onError) {
+        device.positionRequests++;
+        answerPosition(onSuccess, onError);
+    },
+};
+
+const storage = {
+    getItem: async key => device.storage.get(key) ?? null,
+    setItem: async (key, value) => void device.storage.set(key, value),
+    removeItem: async key => void device.storage.delete(key),
+    removeMany: async keys => keys.forEach(key => device.storage.delete(key)),
+    getAllKeys: async () => [...device.storage.keys()],
+};
+
+const keychain = {
+    ACCESSIBLE: {},
+    setGenericPassword: async (username, password, at) => device.keychain.set(at?.service, {username, password}),
+    getGenericPassword: async at => device.keychain.get(at?.service) ?? false,
+    resetGenericPassword: async at => device.keychain.delete(at?.service),
+};
+
+class Sound {
+    static MAIN_BUNDLE = '';
+    static setCategory() {}
+    name: string;
+    loops = 0;
+
+    constructor(name: string, _folder: string, onLoad) {
+        this.name = name;
+        setImmediate(() => onLoad?.(null));
+    }
+    setNumberOfLoops(loops: number) {
+        return Object.assign(this, {loops});
+    }
+    play(onEnd) {
+        device.soundsPlayed.push(this.name);
+        if (this.loops < 0) {
+            device.ringing.add(this.name);
+        } else {
+            setImmediate(() => onEnd?.(true));
+        }
+        return this;
+    }
+    stop(onStop?) {
+        device.ringing.delete(this.name);
+        onStop?.();
+        return this;
+    }
+    release() {
+        return this.stop();
+    }
+}
+
+const camera = {
+    useCameraDevice: () => (device.camera === 'missing' ? undefined : {id: 'back'}),
+    useCodeScanner: scanner => scanner,
+    useCameraPermission() {
+        const [hasPermission, setPermission] = useState(device.cameraGranted);
+        const [requestPermission] = useState(() => async () => {
+            device.cameraGranted = device.camera !== 'denied';
+            setPermission(device.cameraGranted);
+            return device.cameraGranted;
+        });
+        return {hasPermission, requestPermission};
+    },
+    Camera({isActive, codeScanner}) {
+        useEffect(() => {
+            return isActive
+                ? subscribe('scan', value => codeScanner.onCodeScanned([{type: 'qr', value}])).remove
+                : undefined;
+        }, [isActive, codeScanner]);
+        return null;
+    },
+};
+
+function useKeepAwake() {
+    useEffect(() => {
+        device.wakeLocks++;
+        return () => void device.wakeLocks--;
+    }, []);
+}
+
+function maps() {
+    const {Pressable, View} = require('react-native');
+    const Marker = ({title, onPress, onCalloutPress = onPress}) => (
+        <Pressable role="button" aria-label={title} onPress={onCalloutPress} />
+    );
+    return esModule(View, {Marker, PROVIDER_GOOGLE: 'google'});
+}
+
+/** A field that takes a time: `fill('Opens', '11:30')`. */
+function timePicker() {
+    const {TextInput} = require('react-native');
+    return esModule(({value, onValueChange, onChange = onValueChange, accessibilityLabel = 'Time'}) => (
+        <TextInput
+            accessibilityLabel={accessibilityLabel}
+            value={value.toTimeString().slice(0, 5)}
+            onChangeText={time => onChange({type: 'set'}, new Date(new Date(value).setHours(...time.split(':'))))}
+        />
+    ));
+}
+
+/** Jest lays nothing out, so a list is told that it has room for 100 rows. */
+function listMeasures() {
+    const size = (height: number) => () => ({x: 0, y: 0, width: 400, height});
+    return {
+        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+        measureParentSize: size(20_000),
+        measureFirstChildLayout: size(20_000),
+        measureItemLayout: size(200),
+    };
+}
+
+const DOUBLES = {
+    '@react-native-async-storage/async-storage': () => esModule(storage, {createAsyncStorage: () => storage}),
+    '@react-native-community/datetimepicker': timePicker,
+    '@react-native-community/geolocation': () => esModule(geolocation),
+    '@sayem314/react-native-keep-awake': () => ({useKeepAwake}),
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout': listMeasures,
+    'react-native-config': () => esModule({SERVER_URL, GOOGLE_MAPS_API_KEY: device.mapsKey}),
+    'react-native-device-info': () => esModule({getVersion: () => require('../../package.json').version}),
+    'react-native-get-random-values': () => ({}),
+    'react-native-keyboard-controller': () => require('react-native-keyboard-controller/jest'),
+    'react-native-keychain': () => esModule(keychain),
+    'react-native-maps': maps,
+    'react-native-safe-area-context': () => require('react-native-safe-area-context/jest/mock').default,
+    'react-native-sound': () => esModule(Sound),
+    'react-native-vision-camera': () => camera,
+};
+
+/** Call after `jest.resetModules()`, which makes a new React Native. */
+export function installDoubles() {
+    Object.entries(DOUBLES).forEach(([name, double]) => jest.doMock(name, double));
+
+    const {AppState, DeviceEventEmitter, Linking, NativeModules, Vibration} = require('react-native');
+    Object.defineProperty(AppState, 'currentState', {get: () => device.appState});
+    AppState.addEventListener = subscribe;
+    Vibration.vibrate = () => device.vibrations++;
+    Object.assign(Linking, {
+        addEventListener: subscribe,
+        getInitialURL: async () => device.initialLink,
+        openURL: async url => device.linksOpened.push(url),
+        openSettings: async () => device.settingsOpened++,
+    });
+
+    const connection = () => ({type: network.connected ? 'wifi' : 'none', isConnected: network.connected});
+    NativeModules.RNCNetInfo = {
+        getCurrentState: async () => connection(),
+        configure() {},
+        addListener() {},
+        removeListeners() {},
+    };
+    subscribe('network', () => DeviceEventEmitter.emit('netInfo.networkStatusDidChange', connection()));
+}

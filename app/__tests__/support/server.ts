@@ -1,0 +1,49 @@
+import {cpSync, mkdtempSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+import {accountsAt} from '../../../e2e/support/client';
+import {startProgram} from '../../../e2e/support/program';
+import {PROGRAM, ROOT, runConsole, settingsFor} from './program';
+
+let folder: string;
+let settings: object;
+let running: Awaited<ReturnType<typeof startProgram>> | undefined;
+
+/** The real server, on this test's own copy of Bordeaux Métropole and the restaurants in `data/`. */
+export const server = {
+    url: () => running?.url,
+    /** Starts again on the same data, for instance at another time: `restart({CLOCK: '2027-01-12T21:30:00+01:00'})`. */
+    async restart(changes = {}) {
+        await server.stop();
+        settings = {...settings, ...changes};
+        running = await startProgram([...PROGRAM, 'serve'], ROOT, settings);
+    },
+    async stop() {
+        const stopping = running?.stop();
+        running = undefined;
+        await stopping;
+    },
+    /** Runs an operator's command, and gives what it printed. */
+    console: (...args: string[]) => runConsole(settings, args),
+    import(what: 'area' | 'restaurant' | 'menu', csv: string) {
+        const file = path.join(folder, `${what}.csv`);
+        writeFileSync(file, csv);
+        return server.console(what, 'import', file);
+    },
+};
+
+export function startOnFreshData() {
+    folder = mkdtempSync(path.join(process.env.APP_TEST_FOLDER, 'test-'));
+    cpSync(path.join(process.env.APP_TEST_FOLDER, 'seed'), folder, {recursive: true});
+    settings = settingsFor(folder);
+    return server.restart();
+}
+
+const accounts = accountsAt(server.url);
+
+/** The other party, who uses the HTTP API. */
+export const people = {
+    customer: accounts.signUp,
+    /** Of Test Pizzeria. */
+    staff: () => accounts.signIn('staff@test.example'),
+    signIn: accounts.signIn,
+};

@@ -1,0 +1,75 @@
+import {randomUUID} from 'node:crypto';
+
+export const PASSWORD = 'correct horse battery';
+
+export const TEST_CARD = {number: '4242424242424242', exp_month: 12, exp_year: 2040, cvc: '123'};
+
+/** Someone who uses the HTTP API. A call gives the reply's body, and throws if it is refused. */
+export function apiClient(address: () => string, token?: string) {
+    const send = (method: string) => async (path: string, body?: object) => {
+        const response = await fetch(address() + path, {
+            method,
+            headers: {
+                'idempotency-key': randomUUID(),
+                ...(token && {authorization: `Bearer ${token}`}),
+                ...(body && {'content-type': 'application/json'}),
+            },
+            body: JSON.stringify(body),
+        });
+        const text = await response.text();
+        if (!response.ok) {
+            throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+        }
+        return text && JSON.parse(text);
+    };
+    const [get, post] = [send('GET'), send('POST')];
+
+    /** The restaurant of that name around a town, or the nearest one that is open, with its `items`. */
+    async function restaurant(name?: string, town = 'Pessac') {
+        const [{lat, lng}] = (await get(`/geocode?q=${encodeURIComponent(town)}`)).places;
+        const {restaurants} = await get(`/restaurants?lat=${lat}&lng=${lng}&radius=100`);
+        const found = restaurants.find((each: any) => (name ? each.name === name : each.open_now));
+        const {categories} = await get(`/restaurants/${found.id}/menu`);
+        return {...found, items: categories.flatMap((category: any) => category.items)};
+    }
+
+    return {
+        get,
+        post,
+        put: send('PUT'),
+        patch: send('PATCH'),
+        delete: send('DELETE'),
+        restaurant,
+        topUp: (cents: number) => post('/wallet/topup', {amount_cents: cents, ref: `local-${cents}-${randomUUID()}`}),
+        /** Pays for one item at the first slot: by default the first item of the nearest open restaurant, by card. */
+        async order(choice: {restaurant?: string; item?: string; payment?: object} = {}) {
+            const {id, items} = await restaurant(choice.restaurant);
+            const item = items.find(({name}: any) => name === (choice.item ?? name));
+            return post('/orders', {
+                restaurant_id: id,
+                pickup_at: (await get(`/restaurants/${id}/slots`)).slots[0],
+                expected_total_cents: item.price_cents,
+                lines: [{item_id: item.id, qty: 1}],
+                payment: choice.payment ?? {method: 'card', card: TEST_CARD},
+            });
+        },
+        /** As staff: `advance(order.id, 'accepted', 'preparing', 'ready')`. */
+        async advance(orderId: string, ...statuses: string[]) {
+            for (const status of statuses) {
+                await send('PATCH')(`/orders/${orderId}/status`, {status});
+            }
+        },
+    };
+}
+
+export function accountsAt(address: () => string) {
+    async function enter(path: string, body: {email: string; password: string; display_name?: string}) {
+        const {token, profile} = await apiClient(address).post(path, body);
+        return {...apiClient(address, token), email: body.email, password: body.password, profile};
+    }
+    return {
+        signUp: (display_name = 'Test Customer', email = `${randomUUID()}@test.example`) =>
+            enter('/auth/signup', {email, password: PASSWORD, display_name}),
+        signIn: (email: string, password = PASSWORD) => enter('/auth/login', {email, password}),
+    };
+}

@@ -1,0 +1,68 @@
+import AxeBuilder from '@axe-core/playwright';
+import {test as base, expect, type Page} from '@playwright/test';
+import path from 'node:path';
+import {CHROMIUM, NO_CHROMIUM} from './chromium';
+import {accountsAt} from './client';
+import {startProgram} from './program';
+
+export {expect};
+export {PASSWORD, TEST_CARD} from './client';
+
+const ROOT = path.resolve(__dirname, '../..');
+
+interface Fixtures {
+    /** When the server's clock starts: a Tuesday noon in Paris, unless `test.use` says otherwise. */
+    startsAt: string;
+    /** This test's own `demo --memory`, from `dist`. It prints its sign-ins and its mail to `output()`. */
+    demo: Awaited<ReturnType<typeof startProgram>>;
+    /** The other party, who uses the HTTP API. */
+    people: ReturnType<typeof accountsAt>;
+}
+
+/** Fails on any uncaught error in a page, and on any request to another host. Each tab has its own sign-in. */
+export const test = base.extend<Fixtures>({
+    startsAt: ['2027-01-12T12:00:00+01:00', {option: true}],
+    demo: [
+        async ({startsAt}, use, testInfo) => {
+            testInfo.skip(!CHROMIUM, NO_CHROMIUM);
+            const command = [process.execPath, 'dist/click-collect.js', 'demo', '--memory'];
+            const demo = await startProgram(command, ROOT, {CLOCK: startsAt});
+            await use(demo);
+            await demo.stop();
+        },
+        {auto: true},
+    ],
+    people: ({demo}, use) => use(accountsAt(() => demo.url)),
+    baseURL: ({demo}, use) => use(demo.url),
+    context: async ({context, demo}, use) => {
+        const faults: string[] = [];
+        context.on('weberror', error => faults.push(String(error.error().stack)));
+        context.on('request', request => {
+            if (new URL(request.url()).origin !== demo.url) {
+                faults.push(`Request to ${request.url()}`);
+            }
+        });
+        await use(context);
+        expect(faults).toEqual([]);
+    },
+});
+
+/** Covered screens stay in the page. `getByRole` passes over them; use `onScreen(page).getByText` for the rest. */
+export const onScreen = (page: Page) => page.locator('.screen:not([inert])');
+
+/** Checks what is on view against WCAG 2.2 AA. */
+export async function expectAccessible(page: Page) {
+    const {violations} = await new AxeBuilder({page})
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+        .analyze();
+    expect(
+        violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`)),
+    ).toEqual([]);
+}
+
+export async function signIn(page: Page, {email, password}: {email: string; password: string}) {
+    await page.goto('/');
+    await page.getByLabel('E-mail').fill(email);
+    await page.getByLabel('Password', {exact: true}).fill(password);
+    await page.getByRole('button', {name: 'Sign in', exact: true}).click();
+}
