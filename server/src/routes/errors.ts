@@ -1,6 +1,7 @@
 import {ERROR_STATUS, type ErrorReply} from '@click-collect/core/entities/error';
+import {SECOND} from '@click-collect/core/rules/durations';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {invalid, notFound, Refusal} from '../utils/refusal';
+import {invalid, notFound, RateLimited, Refusal} from '../utils/refusal';
 
 function asRefusal(error: FastifyError): Refusal | undefined {
     if (error instanceof Refusal) {
@@ -27,6 +28,9 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
     if (!refusal) {
         // Only the stack: a driver's error may carry the values of its query in other fields.
         request.log.error({route: request.routeOptions.url, stack: error.stack}, 'request failed');
+    }
+    if (refusal instanceof RateLimited) {
+        void reply.header('retry-after', Math.ceil(refusal.waitMs / SECOND));
     }
     const {code, message, details} = refusal ?? new Refusal('server_error', 'Something went wrong. Please try again');
     void reply.code(ERROR_STATUS[code]).send({error: {code, message, details}} satisfies ErrorReply);

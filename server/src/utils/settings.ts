@@ -2,6 +2,8 @@ import {instant} from '@click-collect/core/entities/fields';
 import {z} from 'zod';
 import {invalid} from './refusal';
 
+export const USUAL_RATE_LIMIT = 600;
+
 const settings = z
     .object({
         PORT: z.coerce.number('Expected a port number').int().min(0).max(65_535).default(3000),
@@ -11,7 +13,19 @@ const settings = z
         CLOCK: instant.transform(text => Date.parse(text)).optional(),
         SMTP_URL: z.url({protocol: /^smtps?$/, error: 'Expected smtp://… or smtps://…'}).optional(),
         PUBLIC_URL: z.url({protocol: /^https?$/, error: 'Expected https://…'}).optional(),
-        RATE_LIMIT: z.coerce.number('Expected a number of requests a minute').int().positive().default(600),
+        MAIL_FROM: z.string().optional(),
+        RATE_LIMIT: z.coerce
+            .number('Expected a number of requests a minute')
+            .int()
+            .positive()
+            .default(USUAL_RATE_LIMIT),
+        TRUST_PROXY: z
+            .string()
+            .transform(text => text.split(',').map(part => part.trim()))
+            .pipe(
+                z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected addresses such as 127.0.0.1')),
+            )
+            .optional(),
         LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     })
     .refine(({CLOCK, PAYMENTS}) => CLOCK === undefined || PAYMENTS === 'test', {

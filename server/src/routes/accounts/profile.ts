@@ -1,0 +1,24 @@
+import {passwordChange, profile, profileChange, pushTokenRequest} from '@click-collect/core/entities/account';
+import {changePassword} from '../../services/accounts/credentials';
+import {setPushToken} from '../../services/accounts/devices';
+import {changeProfile, profileOf} from '../../services/accounts/profiles';
+import {networkOf} from '../network';
+import {noBody, type Routes} from '../plugin';
+
+export const profileRoutes: Routes = async (app, {context}) => {
+    app.get('/me', {schema: {response: {200: profile}}}, ({caller}) => profileOf(context, caller));
+
+    app.patch('/me', {schema: {body: profileChange, response: {200: profile}}}, ({caller, body}) =>
+        changeProfile(context, caller, body),
+    );
+
+    app.put('/me/password', {schema: {body: passwordChange, response: {204: noBody}}}, async (request, reply) => {
+        await changePassword(context, request.caller, request.body, networkOf(request));
+        return reply.code(204).send();
+    });
+
+    app.put('/me/push-token', {schema: {body: pushTokenRequest, response: {204: noBody}}}, async (request, reply) => {
+        await setPushToken(context, request.caller, request.body.push_token);
+        return reply.code(204).send();
+    });
+};

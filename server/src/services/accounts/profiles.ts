@@ -1,0 +1,38 @@
+import type {Profile, ProfileChange, SignedIn} from '@click-collect/core/entities/account';
+import type {Selectable} from 'kysely';
+import type {Context} from '../../utils/context';
+import type {Tables} from '../../utils/database/tables';
+import {Refusal} from '../../utils/refusal';
+import {type Caller, openSession} from './sessions';
+
+export type ProfileRow = Selectable<Tables['profiles']>;
+
+function profileFromRow(row: ProfileRow, push_token: string | null): Profile {
+    const {password_hash, email_proven, created_at, ...shown} = row;
+    return {...shown, push_token, has_password: password_hash !== null, created_at: new Date(created_at).toISOString()};
+}
+
+export async function signInAs(context: Context, row: ProfileRow): Promise<SignedIn> {
+    return {token: await openSession(context, row.id), profile: profileFromRow(row, null)};
+}
+
+export function findAccount({db}: Context, email: string): Promise<ProfileRow | undefined> {
+    return db.selectFrom('profiles').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export function accountOf({db}: Context, caller: Caller): Promise<ProfileRow> {
+    return db
+        .selectFrom('profiles')
+        .selectAll()
+        .where('id', '=', caller.id)
+        .executeTakeFirstOrThrow(() => new Refusal('unauthorized', 'Please sign in'));
+}
+
+export async function profileOf(context: Context, caller: Caller): Promise<Profile> {
+    return profileFromRow(await accountOf(context, caller), caller.push_token);
+}
+
+export async function changeProfile(context: Context, caller: Caller, change: ProfileChange): Promise<Profile> {
+    await context.db.updateTable('profiles').set(change).where('id', '=', caller.id).execute();
+    return profileOf(context, caller);
+}
