@@ -41,7 +41,7 @@ export function restaurantAt(restaurant: StoredRestaurant, now: number): Restaur
 }
 
 /** One statement, so that it sees one state of the menu. */
-async function readCategories(db: Database, restaurant_id: string): Promise<MenuCategory[]> {
+export async function readCategories(db: Database, restaurant_id: string): Promise<MenuCategory[]> {
     const rows = await db
         .selectFrom('menu_categories as c')
         .leftJoin('menu_items as i', join => join.onRef('i.category_id', '=', 'c.id').on('i.archived', '=', 0))

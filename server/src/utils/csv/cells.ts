@@ -1,22 +1,15 @@
 import {z} from 'zod';
 
-/** A cell read by `parse`, which gives null for text that it cannot read, and then held to `schema`. */
-export function parsedCell<T>(
-    parse: (text: string) => T | null,
-    expected: string,
-    schema: z.ZodType<T, T>,
-): z.ZodType<T, string> {
-    return z
-        .string()
-        .transform((text, context) => {
-            const value = parse(text);
-            if (value === null) {
-                context.addIssue(`Expected ${expected}`);
-                return z.NEVER;
-            }
-            return value;
-        })
-        .pipe(schema);
+/** A cell read by `parse`, which gives null for text that it cannot read. */
+export function parsedCell<T>(parse: (text: string) => T | null, expected: string): z.ZodType<T, string> {
+    return z.string().transform((text, context) => {
+        const value = parse(text);
+        if (value === null) {
+            context.addIssue(`Expected ${expected}`);
+            return z.NEVER;
+        }
+        return value;
+    }) as z.ZodType<T, string>;
 }
 
 function parseDecimal(text: string): number | null {
@@ -26,5 +19,5 @@ function parseDecimal(text: string): number | null {
 
 /** A number with a decimal point or a decimal comma. */
 export function numberCell(schema: z.ZodNumber): z.ZodType<number, string> {
-    return parsedCell(parseDecimal, 'a number', schema);
+    return parsedCell(parseDecimal, 'a number').pipe(schema);
 }

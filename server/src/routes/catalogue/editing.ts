@@ -1,0 +1,52 @@
+import {idParams as params} from '@click-collect/core/entities/fields';
+import {categoryDraft, itemChange, itemDraft, menuCategory, menuItem} from '@click-collect/core/entities/menu';
+import {restaurant, restaurantChange} from '@click-collect/core/entities/restaurant';
+import {addCategory, removeCategory, renameCategory} from '../../services/catalogue/categories';
+import {addItem, changeItem, removeItem} from '../../services/catalogue/items';
+import {changeRestaurant} from '../../services/catalogue/restaurants';
+import {noBody, type Routes} from '../plugin';
+
+const config = {access: 'staff'} as const;
+const removal = {config, schema: {params, response: {204: noBody}}};
+
+export const editingRoutes: Routes = async (app, {context}) => {
+    app.patch(
+        '/restaurants/:id',
+        {config, schema: {params, body: restaurantChange, response: {200: restaurant}}},
+        request => changeRestaurant(context, request.caller, request.params.id, request.body),
+    );
+
+    app.post(
+        '/restaurants/:id/categories',
+        {config, schema: {params, body: categoryDraft, response: {201: menuCategory}}},
+        async (request, reply) =>
+            reply.code(201).send(await addCategory(context, request.caller, request.params.id, request.body)),
+    );
+
+    app.patch(
+        '/menu-categories/:id',
+        {config, schema: {params, body: categoryDraft, response: {200: menuCategory}}},
+        request => renameCategory(context, request.caller, request.params.id, request.body),
+    );
+
+    app.delete('/menu-categories/:id', removal, async (request, reply) => {
+        await removeCategory(context, request.caller, request.params.id);
+        return reply.code(204).send();
+    });
+
+    app.post(
+        '/menu-categories/:id/items',
+        {config, schema: {params, body: itemDraft, response: {201: menuItem}}},
+        async (request, reply) =>
+            reply.code(201).send(await addItem(context, request.caller, request.params.id, request.body)),
+    );
+
+    app.patch('/menu-items/:id', {config, schema: {params, body: itemChange, response: {200: menuItem}}}, request =>
+        changeItem(context, request.caller, request.params.id, request.body),
+    );
+
+    app.delete('/menu-items/:id', removal, async (request, reply) => {
+        await removeItem(context, request.caller, request.params.id);
+        return reply.code(204).send();
+    });
+};

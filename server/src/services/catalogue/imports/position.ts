@@ -1,0 +1,42 @@
+import type {Point} from '@click-collect/core/entities/place';
+import {nearestFirst} from '@click-collect/core/rules/distance';
+import {foldPlaceText} from '@click-collect/core/rules/placeText';
+import type {Context} from '../../../utils/context';
+import type {RowProblem} from '../../../utils/csv/read';
+import {townList} from '../../../utils/townList';
+import {coveredTowns} from '../../places/coverage';
+import {looksSwapped} from '../../places/pointChecks';
+
+const FAR_OFF_KM = 50;
+
+type Landmark = Point & {name: string};
+
+function communesByName(): Map<string, Landmark[]> {
+    const byName = new Map<string, Landmark[]>();
+    for (const {name, centre} of townList().communes) {
+        if (centre) {
+            const key = foldPlaceText(name);
+            byName.set(key, [...(byName.get(key) ?? []), {name, ...centre}]);
+        }
+    }
+    return byName;
+}
+
+/** Gives a check of a restaurant's point against the service area, or against its own town while there is no area. */
+export async function positionCheck(
+    context: Context,
+): Promise<(row: Point & {town: string}) => RowProblem | undefined> {
+    const covered = await coveredTowns(context);
+    const communes = covered.length === 0 ? communesByName() : undefined;
+    return row => {
+        const [nearest] = nearestFirst<Landmark>(row, communes?.get(foldPlaceText(row.town)) ?? covered);
+        if (!nearest) {
+            return {column: 'town', message: 'Unknown town. Set the service area first, with "area set"'};
+        }
+        if (nearest.km <= FAR_OFF_KM) {
+            return undefined;
+        }
+        const cause = looksSwapped(row, nearest.item) ? 'lat and lng look swapped' : 'check lat and lng';
+        return {column: 'lat', message: `This is ${Math.round(nearest.km)} km from ${nearest.item.name}: ${cause}`};
+    };
+}
