@@ -1,15 +1,23 @@
 import type {Command} from 'commander';
-import {buildServer} from '../routes/server';
 import {openContext} from '../utils/context';
 import {readSettings} from '../utils/settings';
+import {httpAddress, listen} from './listen';
+
+const VARIABLES = `
+Environment:
+  PAYMENTS      "test", or the path of a module that exports a PaymentProvider (required)
+  PORT, HOST    default 3000 on 127.0.0.1
+  DATABASE_URL  a SQLite file (default data/click-collect.sqlite), :memory: or postgres://…
+  SMTP_URL, PUBLIC_URL, MAIL_FROM, RATE_LIMIT, TRUST_PROXY, LOG_LEVEL, CLOCK: see docs/operating.md`;
 
 export function addServeCommand(program: Command): void {
     program
         .command('serve')
         .description("serve the operator's own data")
+        .addHelpText('after', VARIABLES)
         .action(async () => {
-            const context = await openContext(readSettings(process.env));
-            const app = await buildServer(context);
-            console.log(`Listening on ${await app.listen({port: context.settings.PORT, host: context.settings.HOST})}`);
+            const settings = readSettings(process.env);
+            const port = await listen(await openContext(settings));
+            console.log(`Listening on ${httpAddress(settings.HOST, port)}`);
         });
 }

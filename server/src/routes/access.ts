@@ -1,7 +1,9 @@
+import {MINUTE} from '@click-collect/core/rules/durations';
+import rateLimit from '@fastify/rate-limit';
 import type {FastifyInstance} from 'fastify';
 import {type Caller, findCaller} from '../services/accounts/sessions';
 import type {Context} from '../utils/context';
-import {Refusal} from '../utils/refusal';
+import {RateLimited, Refusal} from '../utils/refusal';
 
 declare module 'fastify' {
     interface FastifyContextConfig {
@@ -14,7 +16,13 @@ declare module 'fastify' {
     }
 }
 
-export function guardAccess(app: FastifyInstance, context: Context): void {
+export async function guardAccess(app: FastifyInstance, context: Context): Promise<void> {
+    await app.register(rateLimit, {global: false});
+    const countRequest = app.createRateLimit({
+        max: context.settings.RATE_LIMIT,
+        timeWindow: MINUTE,
+        keyGenerator: request => request.caller.id,
+    });
     app.decorateRequest('caller');
     app.addHook('onRequest', async request => {
         const {access} = request.routeOptions.config;
@@ -26,9 +34,13 @@ export function guardAccess(app: FastifyInstance, context: Context): void {
         if (!caller) {
             throw new Refusal('unauthorized', 'Please sign in');
         }
+        request.caller = caller;
+        const count = await countRequest(request);
+        if (!count.isAllowed && count.isExceeded) {
+            throw new RateLimited(count.ttl);
+        }
         if (access && (access === 'staff') !== (caller.role === 'staff')) {
             throw new Refusal('forbidden', `This is for ${access === 'staff' ? 'restaurant staff' : 'customers'} only`);
         }
-        request.caller = caller;
     });
 }

@@ -1,3 +1,4 @@
+import {SECOND} from '@click-collect/core/rules/durations';
 import Fastify, {type FastifyInstance, LogController} from 'fastify';
 import {validatorCompiler} from 'fastify-type-provider-zod';
 import type {Context} from '../utils/context';
@@ -6,16 +7,44 @@ import {guardAccess} from './access';
 import {accountRoutes} from './accounts';
 import {catalogueRoutes} from './catalogue';
 import {answerError} from './errors';
+import {publishOpenApi} from './openApi';
 import {orderingRoutes} from './ordering';
 import {placeRoutes} from './places';
+import {statusRoutes} from './status';
+import {webAppRoutes} from './webApp';
+
+/** The browser build's pages replace these with their own. */
+const API_HEADERS = Object.entries({
+    'cache-control': 'no-store',
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+});
+
+/** Many clients send a JSON content type with every call, also with those that have no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+    const parseJson = app.getDefaultJsonParser('error', 'error');
+    app.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, body, done) =>
+        body === '' ? done(null, undefined) : parseJson(request, body, done),
+    );
+}
+
+/** By the route's pattern: a URL may hold a position or a typed address. */
+function logRequests(app: FastifyInstance): void {
+    app.addHook('onResponse', ({method, routeOptions, log}, {statusCode: status, elapsedTime}, done) => {
+        log[status < 400 ? 'debug' : 'info']({method, route: routeOptions.url, status, ms: Math.round(elapsedTime)});
+        done();
+    });
+}
 
 export async function buildServer(context: Context): Promise<FastifyInstance> {
     const app = Fastify({
         logger: {level: context.settings.LOG_LEVEL},
-        // Fastify's own lines hold the query string, and with it positions and typed addresses.
+        // Fastify's own lines hold the query string.
         logController: new LogController({disableRequestLogging: true}),
         frameworkErrors: answerError,
+        trustProxy: context.settings.TRUST_PROXY,
         bodyLimit: 256 * 1024,
+        requestTimeout: 30 * SECOND,
         routerOptions: {maxParamLength: 800},
     });
     app.setValidatorCompiler(validatorCompiler);
@@ -25,11 +54,17 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
     app.setNotFoundHandler(() => {
         throw notFound('route');
     });
-    guardAccess(app, context);
-
-    app.get('/health', {config: {access: 'public'}}, () => ({status: 'ok'}));
-    for (const routes of [accountRoutes, placeRoutes, catalogueRoutes, orderingRoutes]) {
+    app.addHook('onRequest', (_request, reply, done) => {
+        API_HEADERS.forEach(([name, value]) => reply.raw.setHeader(name, value));
+        done();
+    });
+    acceptEmptyJson(app);
+    logRequests(app);
+    await guardAccess(app, context);
+    await publishOpenApi(app);
+    for (const routes of [statusRoutes, accountRoutes, placeRoutes, catalogueRoutes, orderingRoutes]) {
         await app.register(routes, {context});
     }
+    await app.register(webAppRoutes);
     return app;
 }

@@ -1,0 +1,30 @@
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import type {FastifyPluginAsync} from 'fastify';
+import {packageFile} from '../utils/packageFile';
+
+/** The app's browser build, on the API's own origin. */
+export const webAppRoutes: FastifyPluginAsync = async app => {
+    app.addHook('onRoute', route => {
+        route.config = {...route.config, access: 'public'};
+    });
+    await app.register(helmet, {
+        contentSecurityPolicy: {
+            directives: {
+                // Menu photos are on any host.
+                imgSrc: ["'self'", 'data:', 'blob:', 'http:', 'https:'],
+                // react-native-web injects its styles.
+                styleSrc: ["'self'", "'unsafe-inline'"],
+                fontSrc: ["'self'"],
+                frameAncestors: ["'none'"],
+                upgradeInsecureRequests: null,
+            },
+        },
+        xFrameOptions: {action: 'deny'},
+        // Over plain HTTP on a LAN, browsers refuse these. HTTPS, and so HSTS, is the proxy's business.
+        crossOriginOpenerPolicy: false,
+        originAgentCluster: false,
+        strictTransportSecurity: false,
+    });
+    await app.register(staticFiles, {root: packageFile('dist/web')});
+};

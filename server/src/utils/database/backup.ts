@@ -1,0 +1,28 @@
+import {existsSync, rmSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {invalid} from '../refusal';
+import {isPostgresUrl} from './postgres';
+
+/** The copy is one file, for its owner's eyes only. Nothing is overwritten. */
+export function backUpDatabase(url: string, file: string): void {
+    if (isPostgresUrl(url)) {
+        throw invalid('backup is for a SQLite file. Back up PostgreSQL with pg_dump');
+    }
+    if (!existsSync(url)) {
+        throw invalid(`There is no database at ${url} (DATABASE_URL)`);
+    }
+    if (existsSync(file)) {
+        throw invalid(`${file} already exists. Choose a new name`);
+    }
+    const source = new Sqlite(url, {readonly: true});
+    writeFileSync(file, '', {flag: 'wx', mode: 0o600});
+    try {
+        source.prepare('vacuum into ?').run(path.resolve(file));
+    } catch (error) {
+        rmSync(file);
+        throw error;
+    } finally {
+        source.close();
+    }
+}
