@@ -1,3 +1,5 @@
+const postgresBinaries = require('./server/__tests__/support/postgresBinaries');
+
 const transform = {
     '\\.ts$': [
         'babel-jest',
@@ -13,7 +15,20 @@ const suite = (displayName, folder, extra) => ({
     ...extra,
 });
 
+function postgresSuite() {
+    if (postgresBinaries) {
+        const globalSetup = '<rootDir>/server/__tests__/support/setUpPostgres.ts';
+        return [suite('server (PostgreSQL)', 'server', {globalSetup, globals: {ON_POSTGRES: true}})];
+    }
+    const cause = 'no initdb was found on PATH or in /usr/lib/postgresql';
+    if (process.env.CI === 'true') {
+        throw new Error(`The server (PostgreSQL) suite cannot be skipped in CI: ${cause}`);
+    }
+    console.warn(`SKIPPED: the server (PostgreSQL) suite, because ${cause}`);
+    return [];
+}
+
 module.exports = {
     testTimeout: 30_000,
-    projects: [suite('core', 'core'), suite('server', 'server'), '<rootDir>/app'],
+    projects: [suite('core', 'core'), suite('server', 'server'), ...postgresSuite(), '<rootDir>/app'],
 };

@@ -2,6 +2,7 @@ import {hash, randomBytes} from 'node:crypto';
 import type {Role} from '@click-collect/core/entities/account';
 import {MINUTE} from '@click-collect/core/rules/durations';
 import type {Context} from '../../utils/context';
+import {precompile} from '../../utils/database/precompile';
 import {Refusal} from '../../utils/refusal';
 
 const FRESH_SIGN_IN_MS = 10 * MINUTE;
@@ -35,14 +36,17 @@ export async function openSession({db, clock}: Context, userId: string): Promise
     return token;
 }
 
-export function findCaller({db}: Context, token: string): Promise<Caller | undefined> {
-    return db
+const selectCaller = precompile((db, {token_hash}: {token_hash: string}) =>
+    db
         .selectFrom('sessions')
         .innerJoin('profiles', 'profiles.id', 'sessions.user_id')
         .select(['id', 'display_name', 'role', 'restaurant_id', 'token_hash', 'push_token'])
         .select('sessions.created_at as signed_in_at')
-        .where('token_hash', '=', hashToken(token))
-        .executeTakeFirst();
+        .where('token_hash', '=', token_hash),
+);
+
+export async function findCaller({db}: Context, token: string): Promise<Caller | undefined> {
+    return (await selectCaller(db, {token_hash: hashToken(token)}))[0];
 }
 
 export function requireFreshSignIn({clock}: Context, caller: Caller): void {

@@ -1,12 +1,23 @@
 import {mkdirSync} from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {CompiledQuery, type DatabaseConnection, type Dialect, SqliteAdapter, SqliteDialect, SqliteDriver} from 'kysely';
+import {
+    CompiledQuery,
+    type DatabaseConnection,
+    type Dialect,
+    SqliteAdapter,
+    SqliteDialect,
+    SqliteDriver,
+    type TransactionSettings,
+} from 'kysely';
+import {LRUCache} from 'lru-cache';
 
 /** A deferred transaction fails with SQLITE_BUSY_SNAPSHOT when another process writes first. */
 class ImmediateDriver extends SqliteDriver {
-    override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-        await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+        await connection.executeQuery(
+            CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+        );
     }
 }
 
@@ -19,10 +30,12 @@ class TransactionalAdapter extends SqliteAdapter {
 
 export function sqliteDialect(file: string): Dialect {
     mkdirSync(path.dirname(file), {recursive: true, mode: 0o700});
-    const database = new Sqlite(file);
-    database.pragma('journal_mode = WAL');
+    const connection = new Sqlite(file);
+    connection.pragma('journal_mode = WAL');
     // In WAL mode the default does not flush commits.
-    database.pragma('synchronous = FULL');
+    connection.pragma('synchronous = FULL');
+    const statements = new LRUCache<string, Sqlite.Statement>({max: 200, memoMethod: sql => connection.prepare(sql)});
+    const database = {prepare: (sql: string) => statements.memo(sql), close: () => connection.close()};
     const dialect = new SqliteDialect({database});
     dialect.createDriver = () => new ImmediateDriver({database});
     dialect.createAdapter = () => new TransactionalAdapter();

@@ -1,1 +1,91 @@
-export type MoneyTables = Record<never, never>;
+import type {CancelReason, OrderStatus, PaymentMethod} from '@click-collect/core/entities/order';
+import type {WalletTransaction} from '@click-collect/core/entities/wallet';
+import type {OrderAction} from '@click-collect/core/rules/orderStates';
+import type {Generated} from 'kysely';
+import type {Movement, Outcome} from '../../payments/provider';
+
+/** A transition, or something worth recording that leaves the status alone. */
+export type OrderEvent = OrderAction | 'late_charge' | 'refund_paid' | 'code_revealed';
+
+export interface MoneyTables {
+    orders: {
+        seq: Generated<number>;
+        id: string;
+        number: number;
+        user_id: string | null;
+        idempotency_key: string | null;
+        restaurant_id: string;
+        status: OrderStatus;
+        /** Follows from the status; the partial indexes rest on it. */
+        open: number;
+        cancel_reason: CancelReason | null;
+        pickup_at: number;
+        pickup_code: string;
+        /** JSON: `OrderLine[]`. */
+        lines: string;
+        total_cents: number;
+        payment_method: PaymentMethod;
+        /** Set once the provider has taken the money. */
+        payment_ref: string | null;
+        card_brand: string | null;
+        card_last4: string | null;
+        /** The provider may yet take the money, even if the order has expired. */
+        charge_unknown: number;
+        refund_status: 'pending' | 'done' | null;
+        version: number;
+        created_at: number;
+        updated_at: number;
+    };
+    /** What happened to an order after it was placed. */
+    order_events: {
+        seq: Generated<number>;
+        order_id: string;
+        action: OrderEvent;
+        staff_id: string | null;
+        created_at: number;
+    };
+    /** A row appears with the first credit. */
+    wallets: {user_id: string; balance_cents: number};
+    ledger: {
+        seq: Generated<number>;
+        id: string;
+        user_id: string | null;
+        kind: WalletTransaction['kind'];
+        amount_cents: number;
+        order_id: string | null;
+        /** A top-up's `Billing` reference, or a withdrawal's id. */
+        ref: string | null;
+        created_at: number;
+    };
+    withdrawals: {
+        id: string;
+        user_id: string | null;
+        idempotency_key: string;
+        amount_cents: number;
+        /** Kept only while the payout is pending. */
+        card_token: string | null;
+        status: Outcome;
+        created_at: number;
+    };
+    cards: {
+        seq: Generated<number>;
+        id: string;
+        user_id: string;
+        token: string;
+        brand: string;
+        last4: string;
+        exp_month: number;
+        exp_year: number;
+    };
+    money_kind: {only_row: 1; kind: 'test' | 'real'};
+    test_provider_books: {
+        kind: Movement['kind'];
+        key: string;
+        amount_cents: number;
+        brand: string;
+        last4: string;
+        declined: number;
+        /** Null for never. */
+        answer_at: number | null;
+    };
+}

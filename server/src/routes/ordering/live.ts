@@ -1,0 +1,84 @@
+import {once} from 'node:events';
+import {LIVE_HEARTBEAT_MS, type LiveHello, liveHello, type LiveMessage} from '@click-collect/core/entities/live';
+import {SECOND} from '@click-collect/core/rules/durations';
+import websocket, {type WebSocket} from '@fastify/websocket';
+import {findCaller} from '../../services/accounts/sessions';
+import type {MoneyContext} from '../../services/payments/context';
+import type {Context} from '../../utils/context';
+import {Hub} from '../../utils/live/hub';
+import type {Routes} from '../plugin';
+
+const HELLO_WITHIN_MS = 10 * SECOND;
+const MAX_PAYLOAD_BYTES = 8 * 1024;
+const POLICY_VIOLATION = 1008;
+
+async function readHello(socket: WebSocket): Promise<LiveHello | undefined> {
+    try {
+        const [data] = await once(socket, 'message', {signal: AbortSignal.timeout(HELLO_WITHIN_MS)});
+        return liveHello.parse(JSON.parse(data));
+    } catch {
+        return undefined;
+    }
+}
+
+/** Whose news a device may hear: its restaurant's, its own, or nobody's. */
+async function audienceOf(context: Context, {token, push_token}: LiveHello): Promise<string | undefined> {
+    const caller = await findCaller(context, token);
+    return caller?.push_token === push_token ? (caller.restaurant_id ?? caller.id) : undefined;
+}
+
+/** Sends in order, each batch only after asking again, so that a sign-out in any process takes effect at once. */
+function guardedSender(socket: WebSocket, stillAllowed: () => Promise<boolean>): (message: LiveMessage) => void {
+    const waiting: LiveMessage[] = [];
+    async function flush() {
+        while (waiting.length > 0) {
+            const checked = waiting.length;
+            if (!(await stillAllowed())) {
+                return socket.close(POLICY_VIOLATION, 'Signed out');
+            }
+            waiting.splice(0, checked).forEach(message => socket.send(JSON.stringify(message)));
+        }
+    }
+    return message => {
+        if (waiting.push(message) === 1) {
+            flush().catch(() => socket.terminate());
+        }
+    };
+}
+
+function keepAlive(socket: WebSocket, send: (message: LiveMessage) => void): void {
+    let answered = true;
+    socket.on('pong', () => (answered = true));
+    const timer = setInterval(() => {
+        if (!answered) {
+            return socket.terminate();
+        }
+        answered = false;
+        socket.ping();
+        send({type: 'heartbeat'});
+    }, LIVE_HEARTBEAT_MS);
+    socket.on('close', () => clearInterval(timer));
+}
+
+export const liveRoutes: Routes<MoneyContext> = async (app, {context}) => {
+    const hub = new Hub(context.feed);
+    await app.register(websocket, {
+        options: {maxPayload: MAX_PAYLOAD_BYTES},
+        errorHandler: (_error, socket) => socket.terminate(),
+        // A polite close would wait for devices that are out of reach.
+        preClose: async () => app.websocketServer.clients.forEach(socket => socket.terminate()),
+    });
+
+    // Public, because the token comes in the first message: a URL ends up in logs.
+    app.get('/live', {websocket: true, config: {access: 'public'}}, async socket => {
+        const hello = await readHello(socket);
+        const audience = hello && (await audienceOf(context, hello));
+        if (!audience || socket.readyState !== socket.OPEN) {
+            return socket.close(POLICY_VIOLATION, 'Expected the token of a session and its push token');
+        }
+        const send = guardedSender(socket, async () => (await audienceOf(context, hello)) === audience);
+        socket.on('close', hub.join(audience, send));
+        keepAlive(socket, send);
+        send({type: 'resync'});
+    });
+};

@@ -1,0 +1,82 @@
+import {cardChoice, cardList, saveCardRequest, savedCard} from '@click-collect/core/entities/card';
+import {idempotencyHeaders, idParams, pageQuery} from '@click-collect/core/entities/fields';
+import {topUpRequest, wallet} from '@click-collect/core/entities/wallet';
+import {deleteAccount} from '../../services/accounts/deletion';
+import {listCards, removeCard, storeCard, tokenise} from '../../services/payments/cards';
+import type {MoneyContext} from '../../services/payments/context';
+import {readWallet} from '../../services/wallet/ledger';
+import {topUp} from '../../services/wallet/topUp';
+import {withdraw} from '../../services/wallet/withdrawal';
+import {noBody, type Routes} from '../plugin';
+
+const FIRST_PAGE = pageQuery.parse({});
+
+const config = {access: 'customer'} as const;
+const response = {200: wallet};
+
+export const walletRoutes: Routes<MoneyContext> = async (app, {context}) => {
+    app.get(
+        '/wallet',
+        {config, schema: {summary: 'The balance and its history, newest first', querystring: pageQuery, response}},
+        ({caller, query}) => readWallet(context, caller.id, query),
+    );
+
+    app.post(
+        '/wallet/topup',
+        {config, schema: {summary: 'Credit a purchase made through Billing, once', body: topUpRequest, response}},
+        async ({caller, body}) => {
+            await topUp(context, caller.id, body);
+            return readWallet(context, caller.id, FIRST_PAGE);
+        },
+    );
+
+    app.post(
+        '/wallet/withdraw',
+        {
+            config,
+            schema: {
+                summary: 'Refund the whole balance to a card, after a fresh sign-in',
+                headers: idempotencyHeaders,
+                body: cardChoice,
+                response,
+            },
+        },
+        async ({caller, headers, body}) => {
+            await withdraw(context, caller, headers['idempotency-key'], body);
+            return readWallet(context, caller.id, FIRST_PAGE);
+        },
+    );
+
+    app.get(
+        '/cards',
+        {config, schema: {summary: 'Saved cards, newest first', response: {200: cardList}}},
+        async ({caller}) => ({cards: await listCards(context, caller.id)}),
+    );
+
+    app.post(
+        '/cards',
+        {config, schema: {summary: 'Save a card', body: saveCardRequest, response: {201: savedCard}}},
+        async ({caller, body}, reply) => {
+            const card = await storeCard(context, caller.id, await tokenise(context, body.card));
+            return reply.code(201).send(card);
+        },
+    );
+
+    app.delete(
+        '/cards/:id',
+        {config, schema: {summary: 'Remove a saved card', params: idParams, response: {204: noBody}}},
+        async ({caller, params}, reply) => {
+            await removeCard(context, caller.id, params.id);
+            return reply.code(204).send();
+        },
+    );
+
+    app.delete(
+        '/me',
+        {schema: {summary: 'Delete a settled account, after a fresh sign-in', response: {204: noBody}}},
+        async ({caller}, reply) => {
+            await deleteAccount(context, caller);
+            return reply.code(204).send();
+        },
+    );
+};

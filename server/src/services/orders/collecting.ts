@@ -1,0 +1,53 @@
+import {HOUR, MINUTE} from '@click-collect/core/rules/durations';
+import type {Context} from '../../utils/context';
+import {Refusal} from '../../utils/refusal';
+import {USUAL_RATE_LIMIT} from '../../utils/settings';
+import type {Caller} from '../accounts/sessions';
+import type {MoneyContext} from '../payments/context';
+import {countAttempt, forgiveAttempt, type Limit} from '../throttle';
+import {applyAction, cannotApply} from './actions';
+import {recordEvent} from './changes';
+import {IS_CLOSED, IS_OPEN, type OrderRow, reachedRestaurant, readOrderAs, selectOrders} from './records';
+
+const WRONG_CODES_A_MINUTE = 20;
+
+/** After this, the code of a closed order is only a wrong code. */
+const CODE_MEMORY_MS = 24 * HOUR;
+
+function wrongCodeLimit({settings}: Context, staff: Caller): Limit {
+    const max = Math.floor(WRONG_CODES_A_MINUTE * Math.max(1, settings.RATE_LIMIT / USUAL_RATE_LIMIT));
+    return {key: `pickup-code ${staff.id}`, max, windowMs: MINUTE};
+}
+
+async function findByCode({db, clock}: Context, staff: Caller, code: string): Promise<OrderRow | undefined> {
+    const withCode = selectOrders(db)
+        .where('pickup_code', '=', code)
+        .where('orders.restaurant_id', '=', staff.restaurant_id);
+    const lately = withCode.where(IS_CLOSED).where('updated_at', '>', clock.now() - CODE_MEMORY_MS);
+    const order =
+        (await withCode.where(IS_OPEN).executeTakeFirst()) ??
+        (await lately.orderBy('updated_at', 'desc').executeTakeFirst());
+    return order && reachedRestaurant(order) ? order : undefined;
+}
+
+/** Without an id, the code alone finds the order. */
+export async function collectOrder(context: MoneyContext, staff: Caller, code: string, id?: string): Promise<OrderRow> {
+    const order = await (id ? readOrderAs(context, staff, id) : findByCode(context, staff, code));
+    const limit = wrongCodeLimit(context, staff);
+    await countAttempt(context, limit);
+    if (order?.pickup_code !== code) {
+        throw new Refusal('code_mismatch', 'Code does not match');
+    }
+    await forgiveAttempt(context, limit);
+    return applyAction(context, order, 'collect', staff);
+}
+
+/** For a customer whose phone is dead. The order's trail records who asked. */
+export async function revealCode(context: Context, staff: Caller, orderId: string): Promise<string> {
+    const {status, pickup_code} = await readOrderAs(context, staff, orderId);
+    if (status !== 'ready') {
+        throw cannotApply('collect', status);
+    }
+    await recordEvent(context, orderId, 'code_revealed', staff.id);
+    return pickup_code;
+}

@@ -1,0 +1,34 @@
+import {SECOND} from '@click-collect/core/rules/durations';
+import type {Context} from '../../utils/context';
+import type {Feed} from '../../utils/live/feed';
+import type {PaymentProvider} from '../../utils/payments/provider';
+
+/** Short enough for a payment to be answered within 5 seconds. */
+const PATIENCE_MS = 4 * SECOND;
+
+/** What the services that move money work with. */
+export interface MoneyContext extends Context {
+    payments: PaymentProvider;
+    feed: Feed;
+    warn(message: string): void;
+}
+
+/** Undefined when the provider fails or is slow: the call may or may not have had its effect. Never in a transaction. */
+export async function askProvider<T>(
+    {payments, warn}: MoneyContext,
+    call: (provider: PaymentProvider) => Promise<T>,
+): Promise<T | undefined> {
+    let timer: NodeJS.Timeout | undefined;
+    const timeout = new Promise<never>((_, reject) => {
+        timer = setTimeout(() => reject(new Error('no answer in time')), PATIENCE_MS);
+    });
+    try {
+        return await Promise.race([call(payments), timeout]);
+    } catch (error) {
+        // A provider's error may quote the card.
+        warn(`The payment provider failed: ${String(error).replace(/\d/g, '#')}`);
+        return undefined;
+    } finally {
+        clearTimeout(timer);
+    }
+}
