@@ -7,12 +7,12 @@ import type {Submission} from './useSubmit';
 export function SubmitButton({submit, error, ...button}: Submission & ComponentProps<typeof Button>): ReactElement {
     return (
         <>
-            {!!error && (
+            {error && (
                 <Text role="alert" color="error">
-                    {error}
+                    {error.message}
                 </Text>
             )}
-            <Button onPress={() => submit()} {...button} />
+            <Button onPress={submit} {...button} />
         </>
     );
 }

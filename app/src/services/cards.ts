@@ -1,6 +1,12 @@
-import {cardList, type CardSummary, type SavedCard} from '@click-collect/core/entities/card';
+import {
+    type CardDetails,
+    cardList,
+    type CardSummary,
+    type SavedCard,
+    savedCard,
+} from '@click-collect/core/entities/card';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {api} from '../utils/http';
+import {api, nothing} from '../utils/http';
 import {queryClient} from '../utils/queryClient';
 
 const queryKey = ['cards'];
@@ -11,6 +17,16 @@ export function useCards(): UseQueryResult<SavedCard[]> {
 
 export function refreshCards(): Promise<void> {
     return queryClient.invalidateQueries({queryKey});
+}
+
+export async function saveCard(card: CardDetails): Promise<void> {
+    await api('POST /cards', savedCard, {body: {card}});
+    void refreshCards();
+}
+
+export async function removeCard(id: string): Promise<void> {
+    // Also after a failure: the card may have gone all the same, or have been removed on another device.
+    await api(`DELETE /cards/${id}`, nothing).finally(() => void refreshCards());
 }
 
 /** "Visa •••• 4242" */

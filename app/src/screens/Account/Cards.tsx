@@ -1,7 +1,58 @@
+import type {SavedCard} from '@click-collect/core/entities/card';
+import {ScrollView} from 'react-native';
+import {Block} from '../../components/Block';
+import {Button} from '../../components/Button';
+import {EmptyBox} from '../../components/EmptyBox';
+import {IconButton} from '../../components/IconButton';
+import {Loaded} from '../../components/Loaded';
+import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
-import {titled} from '../../utils/navigation/commands';
+import {cardName, removeCard, useCards} from '../../services/cards';
+import {showModal, titled} from '../../utils/navigation/commands';
+import {confirm, showFailure} from '../../utils/navigation/overlays';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
 
-export const Cards: ScreenComponent<'Account/Cards'> = () => <Screen>{null}</Screen>;
+async function askToRemove(card: SavedCard): Promise<void> {
+    if (await confirm({title: `Remove ${cardName(card)}?`}, {label: 'Remove', destructive: true})) {
+        await removeCard(card.id).catch(showFailure);
+    }
+}
 
-Cards.options = titled('Cards');
+export const Cards: ScreenComponent<'Account/Cards'> = () => {
+    const footer = (
+        <Block>
+            <Button title="Add a card" icon="plus" onPress={() => showModal('Account/NewCard')} />
+        </Block>
+    );
+    return (
+        <Screen footer={footer}>
+            <Loaded query={useCards()} skeletonRows={2}>
+                {cards => (
+                    <ScrollView>
+                        {cards.length === 0 && (
+                            <EmptyBox icon="credit-card" title="No saved cards" message="Add one to pay in one tap." />
+                        )}
+                        {cards.map(card => (
+                            <Row
+                                key={card.id}
+                                icon="credit-card"
+                                title={cardName(card)}
+                                subtitle={`Expires ${String(card.exp_month).padStart(2, '0')}/${card.exp_year}`}
+                                trailing={
+                                    <IconButton
+                                        icon="trash-alt"
+                                        color="error"
+                                        label={`Remove ${cardName(card)}`}
+                                        onPress={() => askToRemove(card)}
+                                    />
+                                }
+                            />
+                        ))}
+                    </ScrollView>
+                )}
+            </Loaded>
+        </Screen>
+    );
+};
+
+Cards.options = titled('Saved cards');

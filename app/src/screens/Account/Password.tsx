@@ -1,7 +1,72 @@
-import {Screen} from '../../components/Screen';
-import {titled} from '../../utils/navigation/commands';
+import {passwordChange} from '@click-collect/core/entities/account';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {Block} from '../../components/Block';
+import {Button} from '../../components/Button';
+import {INPUTS, onReturn} from '../../components/credentialInputs';
+import {FormField} from '../../components/FormField';
+import {FormScreen} from '../../components/FormScreen';
+import {SubmitButton} from '../../components/SubmitButton';
+import {Text} from '../../components/Text';
+import {useSubmit} from '../../components/useSubmit';
+import {changePassword} from '../../services/account';
+import {useProfile} from '../../services/profile';
+import {useServerConfig} from '../../services/serverConfig';
+import {dismissModal, titled} from '../../utils/navigation/commands';
+import {useCancelButton} from '../../utils/navigation/hooks';
+import {showToast} from '../../utils/navigation/overlays';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
 
-export const Password: ScreenComponent<'Account/Password'> = () => <Screen>{null}</Screen>;
+export const Password: ScreenComponent<'Account/Password'> = ({componentId}) => {
+    const [asksCurrent, setAsksCurrent] = useState(useProfile().has_password);
+    const offersLink = useServerConfig()?.magic_link;
+    const form = useForm({
+        resolver: zodResolver(passwordChange),
+        defaultValues: {current_password: '', password: ''},
+        // A field that is not shown is not sent.
+        shouldUnregister: true,
+    });
+    const submission = useSubmit(
+        form,
+        async change => {
+            await changePassword(change);
+            dismissModal(componentId);
+            showToast({title: 'Password saved'});
+        },
+        {invalid_credentials: 'current_password'},
+    );
+    useCancelButton(componentId, Object.keys(form.formState.dirtyFields).length > 0);
+    return (
+        <FormScreen>
+            <Block>
+                {asksCurrent && (
+                    <FormField
+                        control={form.control}
+                        name="current_password"
+                        label="Current password"
+                        {...INPUTS.currentPassword}
+                        {...onReturn(() => form.setFocus('password'))}
+                    />
+                )}
+                <FormField
+                    control={form.control}
+                    name="password"
+                    label="New password"
+                    {...INPUTS.newPassword}
+                    enterKeyHint="done"
+                    onSubmitEditing={submission.submit}
+                />
+                <Text variant="detail" color="muted">
+                    Your other devices will be signed out.
+                </Text>
+                <SubmitButton title="Save" {...submission} />
+                {asksCurrent && offersLink && (
+                    <Button title="I forgot the current one" kind="clear" onPress={() => setAsksCurrent(false)} />
+                )}
+            </Block>
+        </FormScreen>
+    );
+};
 
 Password.options = titled('Password');

@@ -1,7 +1,62 @@
+import {TOP_UP_AMOUNTS} from '@click-collect/core/entities/wallet';
+import {formatEuros} from '@click-collect/core/rules/money';
+import {useState} from 'react';
+import {ScrollView} from 'react-native';
+import {Block} from '../../components/Block';
+import {ChoiceRow} from '../../components/ChoiceRow';
 import {Screen} from '../../components/Screen';
-import {titled} from '../../utils/navigation/commands';
+import {SectionHeader} from '../../components/SectionHeader';
+import {SubmitButton} from '../../components/SubmitButton';
+import {TestPaymentsNotice} from '../../components/TestPaymentsNotice';
+import {useAction} from '../../components/useSubmit';
+import {topUp, useBalance, walletStore} from '../../services/wallet';
+import {useOnline} from '../../utils/connection';
+import {dismissModal, titled} from '../../utils/navigation/commands';
+import {useCancelButton} from '../../utils/navigation/hooks';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
+import {Balance} from './Balance';
+import {WaitingTopUp} from './WaitingTopUp';
 
-export const TopUp: ScreenComponent<'Account/TopUp'> = () => <Screen>{null}</Screen>;
+export const TopUp: ScreenComponent<'Account/TopUp'> = ({componentId, shortByCents = 0}) => {
+    const [chosen, setChosen] = useState(TOP_UP_AMOUNTS.find(cents => cents >= shortByCents) ?? TOP_UP_AMOUNTS[2]);
+    const waiting = walletStore.use(state => state.topUp);
+    const amount = waiting?.amount_cents ?? chosen;
+    const balance = useBalance();
+    const online = useOnline();
+    const submission = useAction(() => topUp(amount).then(() => dismissModal(componentId)));
+    useCancelButton(componentId);
 
-TopUp.options = titled('TopUp');
+    const isWaiting = !!waiting && !submission.busy;
+    const footer = (
+        <Block>
+            <SubmitButton
+                title={isWaiting ? 'Check again' : `Add ${formatEuros(amount)}`}
+                disabled={!online}
+                {...submission}
+            />
+        </Block>
+    );
+    return (
+        <Screen footer={footer}>
+            <ScrollView>
+                <TestPaymentsNotice />
+                {isWaiting && <WaitingTopUp canRetry={false} />}
+                {balance !== undefined && <Balance cents={balance} />}
+                <SectionHeader title={shortByCents ? `Your order needs ${formatEuros(shortByCents)} more` : 'Amount'} />
+                {TOP_UP_AMOUNTS.map(cents => (
+                    <ChoiceRow
+                        key={cents}
+                        role="radio"
+                        title={formatEuros(cents)}
+                        subtitle={cents < shortByCents ? 'Not enough for this order' : undefined}
+                        checked={cents === amount}
+                        disabled={!!waiting}
+                        onPress={() => setChosen(cents)}
+                    />
+                ))}
+            </ScrollView>
+        </Screen>
+    );
+};
+
+TopUp.options = titled('Top up');

@@ -1,7 +1,64 @@
-import {Screen} from '../../components/Screen';
-import {titled} from '../../utils/navigation/commands';
+import {signInRequest} from '@click-collect/core/entities/account';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {Block} from '../../components/Block';
+import {INPUTS} from '../../components/credentialInputs';
+import {FormField} from '../../components/FormField';
+import {FormScreen} from '../../components/FormScreen';
+import {Notice} from '../../components/Notice';
+import {SubmitButton} from '../../components/SubmitButton';
+import {Text} from '../../components/Text';
+import {useAction, useSubmit} from '../../components/useSubmit';
+import {onMagicLinkSignIn, requestMagicLink} from '../../services/magicLink';
+import {useProfile} from '../../services/profile';
+import {useServerConfig} from '../../services/serverConfig';
+import {signIn} from '../../services/signIn';
+import {dismissModal, titled} from '../../utils/navigation/commands';
+import {useCancelButton} from '../../utils/navigation/hooks';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
 
-export const SignInAgain: ScreenComponent<'SignIn/Again'> = () => <Screen>{null}</Screen>;
+export const SignInAgain: ScreenComponent<'SignIn/Again'> = ({componentId, onSignedIn}) => {
+    const {email, has_password} = useProfile();
+    const offersLink = useServerConfig()?.magic_link;
+    const [isLinkSent, setIsLinkSent] = useState(false);
+    const form = useForm({resolver: zodResolver(signInRequest), defaultValues: {email, password: ''}});
 
-SignInAgain.options = titled('Again');
+    function carryOn(): void {
+        dismissModal(componentId);
+        onSignedIn();
+    }
+
+    const byPassword = useSubmit(form, typed => signIn(typed).then(carryOn));
+    const byLink = useAction(() => requestMagicLink(email).then(() => setIsLinkSent(true)));
+    const onLink = useEffectEvent(carryOn);
+    useEffect(() => onMagicLinkSignIn(() => onLink()), []);
+    useCancelButton(componentId);
+
+    return (
+        <FormScreen>
+            {isLinkSent && <Notice icon="envelope" title="Check your mail" message="Open the link on this device." />}
+            <Block>
+                <Text>To keep your account safe, confirm that you are {email}.</Text>
+                {has_password && (
+                    <>
+                        <FormField
+                            control={form.control}
+                            name="password"
+                            label="Password"
+                            {...INPUTS.currentPassword}
+                            enterKeyHint="go"
+                            onSubmitEditing={byPassword.submit}
+                        />
+                        <SubmitButton title="Continue" {...byPassword} />
+                    </>
+                )}
+                {(offersLink || !has_password) && (
+                    <SubmitButton title="Send me a link" kind={has_password ? 'clear' : 'solid'} {...byLink} />
+                )}
+            </Block>
+        </FormScreen>
+    );
+};
+
+SignInAgain.options = titled('Sign in again');

@@ -1,0 +1,21 @@
+import {formatEuros} from '@click-collect/core/rules/money';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Block} from '../../components/Block';
+import {Text} from '../../components/Text';
+import {space} from '../../styles/theme';
+
+export function Balance({cents}: {cents: number}): ReactElement {
+    return (
+        <Block style={styles.balance}>
+            <Text variant="label" color="muted" centered>
+                Balance
+            </Text>
+            <Text variant="display" centered numberOfLines={1} adjustsFontSizeToFit>
+                {formatEuros(cents)}
+            </Text>
+        </Block>
+    );
+}
+
+const styles = StyleSheet.create({balance: {gap: space.xs, paddingVertical: space.xl}});
