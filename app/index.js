@@ -2,7 +2,6 @@ import './src/utils/polyfills';
 import {Navigation} from 'react-native-navigation';
 import {withProviders} from './src/components/withProviders';
 import {screens} from './src/screens';
-import {listenForMagicLinks} from './src/services/magicLink';
 import {watchConnection} from './src/utils/connection';
 import {showBootRoot} from './src/utils/navigation/roots';
 import {refetchOnForeground} from './src/utils/queryClient';
@@ -13,5 +12,4 @@ for (const [name, load] of Object.entries(screens)) {
 
 watchConnection();
 refetchOnForeground();
-listenForMagicLinks();
 Navigation.events().registerAppLaunchedListener(showBootRoot);

@@ -9,6 +9,7 @@ interface Props {
     note?: string | null;
     role: 'radio' | 'checkbox';
     checked: boolean;
+    disabled?: boolean;
     onPress(): void;
 }
 

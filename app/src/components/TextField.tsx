@@ -1,7 +1,8 @@
 import {makeStyles, useTheme} from '@rneui/themed';
-import type {ReactElement, Ref} from 'react';
+import {type ReactElement, type Ref, useState} from 'react';
 import {type StyleProp, TextInput, type TextInputProps, View, type ViewStyle} from 'react-native';
 import {size, space, typeScale} from '../styles/theme';
+import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -11,7 +12,15 @@ export interface TextFieldProps extends TextInputProps {
     ref?: Ref<TextInput>;
 }
 
-export function TextField({label, error, containerStyle, style, ...input}: TextFieldProps): ReactElement {
+export function TextField({
+    label,
+    error,
+    containerStyle,
+    style,
+    secureTextEntry,
+    ...input
+}: TextFieldProps): ReactElement {
+    const [isRevealed, setIsRevealed] = useState(false);
     const styles = useStyles();
     const {colors} = useTheme().theme;
     return (
@@ -19,12 +28,25 @@ export function TextField({label, error, containerStyle, style, ...input}: TextF
             <Text variant="label" color="muted" aria-hidden>
                 {label}
             </Text>
-            <TextInput
-                aria-label={label}
-                placeholderTextColor={colors.muted}
-                style={[styles.input, !!error && styles.invalid, style]}
-                {...input}
-            />
+            <View style={styles.box}>
+                <TextInput
+                    aria-label={label}
+                    placeholderTextColor={colors.muted}
+                    secureTextEntry={secureTextEntry && !isRevealed}
+                    style={[styles.input, secureTextEntry && styles.secret, !!error && styles.invalid, style]}
+                    {...input}
+                />
+                {secureTextEntry && (
+                    <View style={styles.eye}>
+                        <IconButton
+                            icon={isRevealed ? 'eye-slash' : 'eye'}
+                            label={isRevealed ? 'Hide characters' : 'Show characters'}
+                            color="muted"
+                            onPress={() => setIsRevealed(!isRevealed)}
+                        />
+                    </View>
+                )}
+            </View>
             {!!error && (
                 <Text role="alert" variant="detail" color="error">
                     {error}
@@ -47,5 +69,8 @@ const useStyles = makeStyles(({colors}) => ({
         color: colors.text,
         backgroundColor: colors.background,
     },
+    box: {justifyContent: 'center'},
+    secret: {paddingRight: size.touch},
+    eye: {position: 'absolute', right: 0},
     invalid: {borderColor: colors.error, borderWidth: 2},
 }));

@@ -1,10 +1,12 @@
 import {useEffect} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {listenForMagicLinks} from '../services/magicLink';
 import {resumeSession} from '../services/session';
 import type {ScreenComponent} from '../utils/navigation/screenProps';
 
 export const Boot: ScreenComponent<'Boot'> = () => {
-    useEffect(() => void resumeSession(), []);
+    // In this order, so that a link that started the app finds out who is signed in.
+    useEffect(() => void resumeSession().then(listenForMagicLinks), []);
     return (
         <View style={styles.centre}>
             <ActivityIndicator size="large" aria-label="Loading" />

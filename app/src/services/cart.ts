@@ -27,17 +27,24 @@ export function itemCount(lines: readonly OrderLine[]): number {
     return lines.reduce((count, {qty}) => count + qty, 0);
 }
 
+function twinOf(line: OrderLine): OrderLine | undefined {
+    return cartStore.get().lines.find(other => lineKey(other) === lineKey(line));
+}
+
+/** How many more of this line an order can hold. */
+export function roomInCart(line: OrderLine): number {
+    return MAX_LINE_QUANTITY - (twinOf(line)?.qty ?? 0);
+}
+
 /** A cart from another restaurant is replaced. */
-export function addToCart(restaurant: {id: string; name: string}, added: OrderLine): void {
+export function addToCart({id, name}: {id: string; name: string}, added: OrderLine): void {
     const cart = cartStore.get();
-    const lines = cart.restaurant?.id === restaurant.id ? cart.lines : [];
-    const twin = lines.find(line => lineKey(line) === lineKey(added));
+    const lines = cart.restaurant?.id === id ? cart.lines : [];
+    const twin = twinOf(added);
     void cartStore.save({
-        restaurant,
+        restaurant: {id, name},
         lines: twin
-            ? lines.map(line =>
-                  line === twin ? {...added, qty: Math.min(twin.qty + added.qty, MAX_LINE_QUANTITY)} : line,
-              )
+            ? lines.map(line => (line === twin ? {...added, qty: twin.qty + added.qty} : line))
             : [...lines, added],
         changes: lines.length > 0 ? cart.changes : [],
     });
@@ -77,4 +84,13 @@ export function removePaidLines(order: Order): Promise<void> {
     const paid = new Map(order.lines.map(line => [lineKey(line), line.qty]));
     const lines = cartStore.get().lines.map(line => ({...line, qty: line.qty - (paid.get(lineKey(line)) ?? 0)}));
     return cartStore.save({lines: lines.filter(line => line.qty > 0), changes: []});
+}
+
+export function describeOptions({options}: OrderLine): string {
+    return options.map(option => option.label).join(', ');
+}
+
+export function describeCount(lines: readonly OrderLine[]): string {
+    const count = itemCount(lines);
+    return `${count} ${count === 1 ? 'item' : 'items'}`;
 }

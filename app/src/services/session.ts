@@ -88,7 +88,7 @@ export async function resumeSession(): Promise<void> {
         return showScreenAsRoot('SignIn/Welcome');
     }
     await openAccount(signedIn);
-    await api('GET /me', profileEntity).then(updateProfile, () => undefined);
+    api('GET /me', profileEntity).then(updateProfile, () => undefined);
 }
 
 /** Not waited for: signing out works offline too. */

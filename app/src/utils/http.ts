@@ -62,19 +62,21 @@ interface RequestOptions {
     query?: Record<string, string | number | undefined>;
     body?: unknown;
     idempotencyKey?: string;
+    /** Sent with no token, so that its reply outlives the open session. */
+    anonymous?: boolean;
 }
 
 /** `api('GET /wallet', wallet)` gives the reply as that entity, or throws an `ApiError` with a message fit to show. */
 export async function api<T>(
     route: `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`,
     schema: z.ZodType<T>,
-    {query = {}, body, idempotencyKey}: RequestOptions = {},
+    {query = {}, body, idempotencyKey, anonymous}: RequestOptions = {},
 ): Promise<T> {
     const [method, path] = route.split(' ');
     const search = Object.entries(query)
         .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
         .join('&');
-    const sentAs = bearer;
+    const sentAs = anonymous ? null : bearer;
     const headers = {
         ...(sentAs && {Authorization: `Bearer ${sentAs.token}`}),
         ...(body !== undefined && {'Content-Type': 'application/json'}),

@@ -20,7 +20,7 @@ export interface ScreenProps {
     'Restaurants/Nearby': None;
     'Restaurants/Favourites': None;
     'Restaurants/Restaurant': {restaurantId: string; name: string};
-    'Restaurants/ItemSheet': {restaurantId: string; item: MenuItem};
+    'Restaurants/ItemSheet': {restaurant: {id: string; name: string}; item: MenuItem};
 
     'Orders/Checkout': None;
     'Orders/List': None;

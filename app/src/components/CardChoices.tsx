@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import type {CardForm} from '../services/cardForm';
+import {cardName, useCards} from '../services/cards';
+import {CardFields} from './CardFields';
+import {ChoiceRow} from './ChoiceRow';
+
+interface Props {
+    /** A saved card's id, or 'new'. */
+    selected: string | null;
+    onSelect(choice: string): void;
+    form: CardForm;
+}
+
+export function CardChoices({selected, onSelect, form}: Props): ReactElement {
+    const radio = (choice: string) =>
+        ({role: 'radio', checked: selected === choice, onPress: () => onSelect(choice)}) as const;
+    return (
+        <>
+            {useCards().data?.map(card => (
+                <ChoiceRow key={card.id} icon="credit-card" title={cardName(card)} {...radio(card.id)} />
+            ))}
+            <ChoiceRow icon="plus" title="New card" {...radio('new')} />
+            {selected === 'new' && <CardFields form={form} />}
+        </>
+    );
+}

@@ -1,0 +1,41 @@
+import {type PickupTicket, ticketToQr} from '@click-collect/core/rules/pickupCode';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {Block} from '../../../components/Block';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {Text} from '../../../components/Text';
+import {space} from '../../../styles/theme';
+
+/** Drawn on the device, so it works offline. The QR code stays black on white in dark mode, for scanners. */
+export function PickupCode(ticket: PickupTicket): ReactElement {
+    return (
+        <>
+            <SectionHeader title="Show this at the pickup point" />
+            <Block style={styles.ticket}>
+                <View role="img" accessible aria-label="QR code for the pickup point">
+                    <QRCode value={ticketToQr(ticket)} size={160} quietZone={16} />
+                </View>
+                <View>
+                    <Text variant="detail" color="muted" centered>
+                        Pickup code
+                    </Text>
+                    <Text testID="pickup-code" variant="display" centered selectable style={styles.code}>
+                        {ticket.code}
+                    </Text>
+                </View>
+            </Block>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    ticket: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-evenly',
+        paddingVertical: space.sm,
+    },
+    code: {letterSpacing: 4},
+});

@@ -1,0 +1,60 @@
+import type {OrderStatus} from '@click-collect/core/entities/order';
+import {BOARD_STATUSES} from '@click-collect/core/rules/orderStates';
+import {makeStyles} from '@rneui/themed';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Icon} from '../../../components/Icon';
+import {Text} from '../../../components/Text';
+import {STATUS_NAMES} from '../../../services/orderWording';
+import {space} from '../../../styles/theme';
+
+const STEPS: OrderStatus[] = [...BOARD_STATUSES, 'collected'];
+const DOT = 22;
+
+/** Nothing for an order that is not on its way to being collected. */
+export function Steps({status}: {status: OrderStatus}): ReactNode {
+    const styles = useStyles();
+    const reached = STEPS.indexOf(status);
+    return (
+        reached >= 0 && (
+            <View role="list">
+                {STEPS.map((step, index) => (
+                    <View
+                        key={step}
+                        role="listitem"
+                        accessible
+                        aria-label={`${STATUS_NAMES[step]}: ${index <= reached ? 'done' : 'to come'}`}
+                        style={styles.step}>
+                        <View style={styles.track}>
+                            <View style={[styles.dot, index <= reached && styles.done]}>
+                                {index <= reached && <Icon name="check" size={10} color="onPrimary" />}
+                            </View>
+                            {index < STEPS.length - 1 && <View style={[styles.line, index < reached && styles.done]} />}
+                        </View>
+                        <Text
+                            variant={index === reached ? 'strong' : 'body'}
+                            color={index <= reached ? 'text' : 'muted'}>
+                            {STATUS_NAMES[step]}
+                        </Text>
+                    </View>
+                ))}
+            </View>
+        )
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    step: {flexDirection: 'row', gap: space.md},
+    track: {alignItems: 'center'},
+    dot: {
+        width: DOT,
+        height: DOT,
+        borderRadius: DOT / 2,
+        borderWidth: 2,
+        borderColor: colors.outline,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    line: {flexGrow: 1, minHeight: space.sm, width: 2, backgroundColor: colors.divider},
+    done: {backgroundColor: colors.success, borderColor: colors.success},
+}));

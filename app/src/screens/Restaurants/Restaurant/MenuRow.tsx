@@ -1,0 +1,30 @@
+import type {MenuItem} from '@click-collect/core/entities/menu';
+import type {Restaurant} from '@click-collect/core/entities/restaurant';
+import {formatEuros} from '@click-collect/core/rules/money';
+import {memo, type ReactElement} from 'react';
+import {ItemPhoto} from '../../../components/ItemPhoto';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+import {cartStore, itemCount} from '../../../services/cart';
+import {cuisineIcon} from '../../../services/cuisines';
+import {showSheet} from '../../../utils/navigation/commands';
+
+interface Props {
+    restaurant: Restaurant;
+    item: MenuItem;
+}
+
+/** It watches its own count alone, so that a change to the cart redraws no other row. */
+export const MenuRow = memo(function MenuItemRow({restaurant, item}: Props): ReactElement {
+    const inCart = cartStore.use(({lines}) => itemCount(lines.filter(line => line.item_id === item.id)));
+    return (
+        <Row
+            leading={<ItemPhoto url={item.photo_url} icon={cuisineIcon(restaurant.cuisine_tags)} />}
+            title={item.name}
+            subtitle={item.description}
+            trailing={<Text variant="strong">{formatEuros(item.price_cents)}</Text>}
+            onPress={() => showSheet('Restaurants/ItemSheet', {restaurant, item})}>
+            {inCart > 0 && <Text variant="label" color="primary">{`${inCart} in your cart`}</Text>}
+        </Row>
+    );
+});

@@ -1,0 +1,122 @@
+import {
+    type Order,
+    order as orderEntity,
+    orderPage,
+    type OrderPage,
+    type OrdersQuery,
+} from '@click-collect/core/entities/order';
+import {SECOND} from '@click-collect/core/rules/durations';
+import {isOpen} from '@click-collect/core/rules/orderStates';
+import {
+    useInfiniteQuery,
+    type UseInfiniteQueryResult,
+    useMutation,
+    type UseMutationResult,
+    useQuery,
+    type UseQueryResult,
+} from '@tanstack/react-query';
+import {api} from '../utils/http';
+import {showFailure, showToast} from '../utils/navigation/overlays';
+import {showCustomerTab} from '../utils/navigation/roots';
+import {queryClient} from '../utils/queryClient';
+import {describeRefund, explainStatus, STATUS_NAMES} from './orderWording';
+import {refreshWallet} from './wallet';
+
+const POLL_MS = 20 * SECOND;
+const OPEN_KEY = ['orders', 'open'];
+const CLOSED_KEY = ['orders', 'closed'];
+
+export function showTracking(orderId: string): Promise<void> {
+    return showCustomerTab('Orders/List', ['Orders/Tracking', {orderId}]);
+}
+
+export function announce(order: Order): void {
+    showToast({
+        title: `${order.restaurant.name}: ${STATUS_NAMES[order.status]}`,
+        message: [explainStatus(order), describeRefund(order)].join(' ').trim(),
+        onPress: () => void showTracking(order.id),
+    });
+}
+
+/** Every order that arrives, by any route, passes here. Gives the newer of it and the one already known. */
+export function rememberOrder(order: Order): Order {
+    const known = queryClient.getQueryData<Order>(['order', order.id]);
+    if (known && known.version >= order.version) {
+        return known;
+    }
+    queryClient.setQueryData(['order', order.id], order);
+    if (known && !isOpen(order.status)) {
+        void queryClient.invalidateQueries({queryKey: CLOSED_KEY});
+        void refreshWallet();
+    }
+    // How a pending payment ends is for the payment to tell.
+    if (known && known.status !== order.status && known.status !== 'pending_payment') {
+        announce(order);
+    }
+    return order;
+}
+
+export function refreshOrders(): Promise<void> {
+    return queryClient.invalidateQueries({queryKey: ['orders']});
+}
+
+async function fetchOrder(orderId: string): Promise<Order> {
+    return rememberOrder(await api(`GET /orders/${orderId}`, orderEntity));
+}
+
+async function fetchPage(query: Partial<OrdersQuery>): Promise<OrderPage> {
+    const page = await api('GET /orders', orderPage, {query});
+    return {...page, orders: page.orders.map(rememberOrder)};
+}
+
+async function fetchOpenOrders(): Promise<Order[]> {
+    const orders: Order[] = [];
+    let cursor: string | undefined;
+    do {
+        const page = await fetchPage({state: 'open', cursor});
+        orders.push(...page.orders);
+        cursor = page.next_cursor ?? undefined;
+    } while (cursor);
+    // An order that has left the list has ended, and its customer must hear how.
+    const before = queryClient.getQueryData<Order[]>(OPEN_KEY) ?? [];
+    await Promise.allSettled(
+        before.filter(({id}) => !orders.some(order => order.id === id)).map(({id}) => fetchOrder(id)),
+    );
+    return orders.filter(order => isOpen(order.status));
+}
+
+export function useOpenOrders(): UseQueryResult<Order[]> {
+    return useQuery({
+        queryKey: OPEN_KEY,
+        queryFn: fetchOpenOrders,
+        refetchInterval: ({state}) => (state.data?.length === 0 && !state.error ? false : POLL_MS),
+    });
+}
+
+export function useClosedOrders(): UseInfiniteQueryResult<Order[]> {
+    return useInfiniteQuery({
+        queryKey: CLOSED_KEY,
+        queryFn: ({pageParam}) => fetchPage({state: 'closed', cursor: pageParam, limit: 20}),
+        initialPageParam: undefined as string | undefined,
+        getNextPageParam: page => page.next_cursor,
+        select: ({pages}) => pages.flatMap(page => page.orders),
+    });
+}
+
+export function useOrder(orderId: string): UseQueryResult<Order> {
+    return useQuery({
+        queryKey: ['order', orderId],
+        queryFn: () => fetchOrder(orderId),
+        refetchOnMount: 'always',
+        refetchInterval: ({state: {data}}) =>
+            data && !isOpen(data.status) && data.refund?.status !== 'pending' ? false : POLL_MS,
+    });
+}
+
+export function useCancelOrder(orderId: string): UseMutationResult<Order, Error, void> {
+    return useMutation({
+        mutationFn: async () => rememberOrder(await api(`POST /orders/${orderId}/cancel`, orderEntity)),
+        onError: showFailure,
+        onSettled: () => Promise.all([queryClient.invalidateQueries({queryKey: ['order', orderId]}), refreshOrders()]),
+    });
+}

@@ -1,0 +1,19 @@
+import {type SlotsReply, slotsReply} from '@click-collect/core/entities/restaurant';
+import {SECOND} from '@click-collect/core/rules/durations';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {api} from '../utils/http';
+import {queryClient} from '../utils/queryClient';
+
+export function useSlots(restaurantId: string): UseQueryResult<SlotsReply> {
+    return useQuery({
+        queryKey: ['slots', restaurantId],
+        queryFn: () => api(`GET /restaurants/${restaurantId}/slots`, slotsReply),
+        refetchInterval: 15 * SECOND,
+        // The first slot of an old list would be preselected only to be lost.
+        gcTime: 0,
+    });
+}
+
+export function refreshSlots(): Promise<void> {
+    return queryClient.invalidateQueries({queryKey: ['slots']});
+}
