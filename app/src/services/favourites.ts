@@ -3,11 +3,16 @@ import {useMutation, useQuery, type UseQueryResult} from '@tanstack/react-query'
 import {api, nothing} from '../utils/http';
 import {showFailure} from '../utils/navigation/overlays';
 import {queryClient} from '../utils/queryClient';
+import {keptFresh} from './restaurantLists';
 
 const queryKey = ['favourites'];
 
-export function useFavourites(): UseQueryResult<Restaurant[]> {
-    return useQuery({queryKey, queryFn: async () => (await api('GET /favourites', restaurantList)).restaurants});
+export function useFavourites(isVisible = false): UseQueryResult<Restaurant[]> {
+    return useQuery({
+        queryKey,
+        queryFn: async () => (await api('GET /favourites', restaurantList)).restaurants,
+        ...keptFresh(isVisible),
+    });
 }
 
 /** The heart follows the tap at once, and goes back if the server does not. */

@@ -1,7 +1,44 @@
-import {serviceArea} from '@click-collect/core/entities/place';
+import {type CoveredTown, type Place, serviceArea} from '@click-collect/core/entities/place';
+import {foldPlaceText} from '@click-collect/core/rules/placeText';
+import {queryOptions, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import Fuse from 'fuse.js';
 import {api} from '../utils/http';
 import {queryClient} from '../utils/queryClient';
 
+const townsQuery = queryOptions({
+    queryKey: ['towns'],
+    async queryFn() {
+        const {towns} = await api('GET /service-area', serviceArea);
+        return towns.sort((a, b) => a.name.localeCompare(b.name));
+    },
+});
+
 export function prefetchTowns(): Promise<void> {
-    return queryClient.prefetchQuery({queryKey: ['towns'], queryFn: () => api('GET /service-area', serviceArea)});
+    return queryClient.prefetchQuery(townsQuery);
+}
+
+/** The service area, in alphabetical order. */
+export function useTowns(): UseQueryResult<CoveredTown[]> {
+    return useQuery(townsQuery);
+}
+
+export function placeOfTown({code, name, lat, lng}: CoveredTown): Place {
+    return {kind: 'town', code, name, label: name, covered: true, lat, lng};
+}
+
+const wordsOf = (text: string): string[] => foldPlaceText(text).split(' ').filter(Boolean);
+
+/**
+ * Finds the towns in which each typed word starts a word or a postcode. Typos are left to the server, which knows the
+ * towns beyond the area: from this list alone, Valence would pass for a misspelt Talence.
+ */
+export function townFilter(towns: CoveredTown[]): (text: string) => CoveredTown[] {
+    const fuse = new Fuse(towns, {
+        useExtendedSearch: true,
+        keys: [{name: 'words', getFn: ({name, postcodes}) => [...wordsOf(name), ...postcodes]}],
+    });
+    return text => {
+        const $and = wordsOf(text).map(word => ({words: `^${word}`}));
+        return $and.length > 0 ? fuse.search({$and}).map(({item}) => item) : [];
+    };
 }

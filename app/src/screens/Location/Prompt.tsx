@@ -1,7 +1,60 @@
+import {useEffect, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Block} from '../../components/Block';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
 import {Screen} from '../../components/Screen';
-import {titled} from '../../utils/navigation/commands';
+import {Text} from '../../components/Text';
+import {FAILURE_REASONS, useLocate} from '../../services/locating';
+import {locationStore} from '../../services/savedLocation';
+import {space} from '../../styles/theme';
+import {push, titled} from '../../utils/navigation/commands';
+import {showCustomerRoot, showScreenAsRoot} from '../../utils/navigation/roots';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
 
-export const LocationPrompt: ScreenComponent<'Location/Prompt'> = () => <Screen>{null}</Screen>;
+export const LocationPrompt: ScreenComponent<'Location/Prompt'> = ({componentId}) => {
+    const [refusedBefore] = useState(locationStore.get().hasRefused);
+    const {isLocating, locate, cancel} = useLocate({
+        onSaved: showCustomerRoot,
+        onFailure: failure => showScreenAsRoot('Location/TownPicker', {reason: FAILURE_REASONS[failure]}),
+    });
+    useEffect(() => {
+        if (refusedBefore) {
+            void showScreenAsRoot('Location/TownPicker');
+        }
+    }, [refusedBefore]);
+    if (refusedBefore) {
+        return null;
+    }
 
-LocationPrompt.options = titled('Prompt');
+    function chooseTown(): void {
+        cancel();
+        push(componentId, 'Location/TownPicker');
+    }
+    const choices = (
+        <Block>
+            <Button icon="location-arrow" title="Use my location" busy={isLocating} onPress={locate} />
+            <Button icon="map-marker-alt" title="Choose a town instead" onPress={chooseTown} />
+        </Block>
+    );
+    return (
+        <Screen footer={choices}>
+            <ScrollView contentContainerStyle={styles.explanation}>
+                <Icon name="map-marked-alt" size={64} color="primary" />
+                <Text role="heading" variant="title" centered>
+                    Find restaurants near you
+                </Text>
+                <Text centered>Your location puts the nearest restaurants first. Our server does not keep it.</Text>
+                <Text color="muted" centered>
+                    Rather not share it? Everything works just as well with a town.
+                </Text>
+            </ScrollView>
+        </Screen>
+    );
+};
+
+LocationPrompt.options = titled('Location');
+
+const styles = StyleSheet.create({
+    explanation: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg, padding: space.xl},
+});

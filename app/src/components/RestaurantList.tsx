@@ -1,0 +1,95 @@
+import type {Restaurant} from '@click-collect/core/entities/restaurant';
+import {formatDistance} from '@click-collect/core/rules/distance';
+import {FlashList} from '@shopify/flash-list';
+import type {UseQueryResult} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {cuisineIcon, cuisineName} from '../services/cuisines';
+import {openingLabel, useIsFresh} from '../services/restaurantLists';
+import {space} from '../styles/theme';
+import {useOnline} from '../utils/connection';
+import {push} from '../utils/navigation/commands';
+import {Badge} from './Badge';
+import {Notice} from './Notice';
+import {Row} from './Row';
+import {Text} from './Text';
+import {usePullToRefresh} from './usePullToRefresh';
+
+export interface ListedRestaurant {
+    item: Restaurant;
+    km?: number;
+}
+
+export interface RestaurantListProps {
+    componentId: string;
+    restaurants: ListedRestaurant[];
+    /** Where they come from, which tells how fresh they are. */
+    query: UseQueryResult<unknown>;
+}
+
+export function openRestaurant(componentId: string, {id, name}: Restaurant): void {
+    push(componentId, 'Restaurants/Restaurant', {restaurantId: id, name});
+}
+
+function RestaurantRow({
+    item,
+    km,
+    isFresh,
+    onPress,
+}: ListedRestaurant & {isFresh: boolean; onPress(): void}): ReactElement {
+    return (
+        <Row
+            icon={cuisineIcon(item.cuisine_tags)}
+            title={item.name}
+            subtitle={[item.cuisine_tags.map(cuisineName).join(', '), item.town].filter(Boolean).join(' · ')}
+            value={km === undefined ? undefined : formatDistance(km)}
+            onPress={onPress}>
+            <View style={styles.status}>
+                <Text variant="label" color={isFresh && item.open_now ? 'success' : 'muted'}>
+                    {openingLabel(item, isFresh)}
+                </Text>
+                {item.is_new && <Badge title="New" />}
+            </View>
+        </Row>
+    );
+}
+
+export function RestaurantList({
+    componentId,
+    restaurants,
+    query,
+    empty,
+}: RestaurantListProps & {empty?: ReactElement}): ReactElement {
+    const online = useOnline();
+    const isFresh = useIsFresh(query);
+    return (
+        <>
+            {online && query.error && (
+                <Notice
+                    tone="warning"
+                    title="This list may be out of date"
+                    message={query.error.message}
+                    action={{title: 'Retry', onPress: () => query.refetch()}}
+                />
+            )}
+            <FlashList
+                data={restaurants}
+                keyExtractor={({item}) => item.id}
+                renderItem={({item: listed}) => (
+                    <RestaurantRow
+                        {...listed}
+                        isFresh={isFresh}
+                        onPress={() => openRestaurant(componentId, listed.item)}
+                    />
+                )}
+                ListEmptyComponent={empty}
+                maintainVisibleContentPosition={{disabled: true}}
+                {...usePullToRefresh(query.refetch)}
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    status: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm},
+});

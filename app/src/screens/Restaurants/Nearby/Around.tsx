@@ -1,0 +1,31 @@
+import type {Point} from '@click-collect/core/entities/place';
+import {nearestFirst} from '@click-collect/core/rules/distance';
+import type {ReactElement} from 'react';
+import {Loaded} from '../../../components/Loaded';
+import {useNearby} from '../../../services/nearby';
+import type {SavedLocation} from '../../../services/savedLocation';
+import {Results} from './Results';
+import {Unserved} from './Unserved';
+
+interface Props {
+    componentId: string;
+    location: SavedLocation;
+    from: Point;
+    isVisible: boolean;
+}
+
+/** What the server says of a point: its restaurants, or that it has none, or is not covered. */
+export function Around({componentId, location, from, isVisible}: Props): ReactElement {
+    const query = useNearby(from, isVisible);
+    return (
+        <Loaded query={query}>
+            {({covered, restaurants}) =>
+                covered && restaurants.length > 0 ? (
+                    <Results {...{componentId, query, from}} restaurants={nearestFirst(from, restaurants)} />
+                ) : (
+                    <Unserved location={location} isCovered={covered} />
+                )
+            }
+        </Loaded>
+    );
+}

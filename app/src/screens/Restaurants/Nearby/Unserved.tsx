@@ -1,0 +1,66 @@
+import type {CoveredTown} from '@click-collect/core/entities/place';
+import {NEARBY_RADIUS_KM, nearestFirst} from '@click-collect/core/rules/distance';
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
+import {EmptyBox} from '../../../components/EmptyBox';
+import {Loaded} from '../../../components/Loaded';
+import {Notice} from '../../../components/Notice';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {TownRow} from '../../../components/TownRow';
+import {usePullToRefresh} from '../../../components/usePullToRefresh';
+import {refreshNearby} from '../../../services/nearby';
+import {pointOf, type SavedLocation, savePlace} from '../../../services/savedLocation';
+import {placeOfTown, useTowns} from '../../../services/towns';
+import {CHANGE_LOCATION} from './PlaceRow';
+
+interface Props {
+    location: SavedLocation;
+    /** The place is in the area, with no restaurant in range. */
+    isCovered?: boolean;
+}
+
+function explain({location: {kind, label}, isCovered}: Props): string {
+    if (isCovered) {
+        return 'Choose another town below.';
+    }
+    if (kind === 'unknown') {
+        return `“${label}” was not recognised as a town, postcode or address.`;
+    }
+    return `${kind === 'position' ? 'Your position' : label} is outside the towns that we cover.`;
+}
+
+/** Says why there is no list, above the covered towns, each one tap from its own. */
+export function Unserved(props: Props): ReactElement {
+    const towns = useTowns();
+    const refresh = usePullToRefresh(refreshNearby);
+    const from = pointOf(props.location);
+    const header = (
+        <>
+            {props.isCovered && (
+                <EmptyBox
+                    icon="utensils"
+                    title={`No partner restaurants within ${NEARBY_RADIUS_KM} km`}
+                    action={CHANGE_LOCATION}
+                />
+            )}
+            <Notice title="The service is not yet available here" message={explain(props)} />
+            <SectionHeader title={from ? 'Covered towns, nearest first' : 'Covered towns'} />
+        </>
+    );
+    return (
+        <Loaded query={towns}>
+            {all => (
+                <FlashList<{item: CoveredTown; km?: number}>
+                    data={from ? nearestFirst(from, all) : all.map(item => ({item}))}
+                    keyExtractor={({item}) => item.code}
+                    renderItem={({item: {item, km}}) => (
+                        <TownRow town={item} km={km} onPress={() => savePlace(placeOfTown(item))} />
+                    )}
+                    ListHeaderComponent={header}
+                    maintainVisibleContentPosition={{disabled: true}}
+                    {...refresh}
+                />
+            )}
+        </Loaded>
+    );
+}

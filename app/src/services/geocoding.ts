@@ -1,0 +1,40 @@
+import {type GeocodeReply, geocodeReply} from '@click-collect/core/entities/place';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {api} from '../utils/http';
+
+const TYPING_PAUSE_MS = 250;
+
+interface Geocoding {
+    geocode: UseQueryResult<GeocodeReply>;
+    /** Asks without waiting for a pause, and calls `onSubmitted` with the answer unless the text changes first. */
+    submit(): void;
+}
+
+/** The server's reading of this very text, asked for once typing pauses. An earlier text's answer is never given. */
+export function useGeocode(text: string, onSubmitted: (reply: GeocodeReply) => void): Geocoding {
+    const [pausedAt, setPausedAt] = useState('');
+    const [submitted, setSubmitted] = useState<{text: string} | null>(null);
+    if (submitted && submitted.text !== text) {
+        setSubmitted(null);
+    }
+    useEffect(() => {
+        const timer = setTimeout(() => setPausedAt(text), TYPING_PAUSE_MS);
+        return () => clearTimeout(timer);
+    }, [text]);
+
+    const geocode = useQuery({
+        queryKey: ['geocode', text],
+        queryFn: () => api('GET /geocode', geocodeReply, {query: {q: text}}),
+        enabled: text !== '' && (text === pausedAt || text === submitted?.text),
+        gcTime: 0,
+    });
+    const {data} = geocode;
+    const answer = useEffectEvent(onSubmitted);
+    useEffect(() => {
+        if (submitted && data) {
+            answer(data);
+        }
+    }, [submitted, data]);
+    return {geocode, submit: () => setSubmitted({text})};
+}
