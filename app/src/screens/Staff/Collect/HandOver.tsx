@@ -1,0 +1,24 @@
+import type {Order} from '@click-collect/core/entities/order';
+import {formatTime} from '@click-collect/core/rules/timeLabels';
+import type {ReactElement} from 'react';
+import {Block} from '../../../components/Block';
+import {Notice} from '../../../components/Notice';
+import {Text} from '../../../components/Text';
+import {KitchenLines} from '../KitchenLines';
+
+export function HandOver({order}: {order: Order}): ReactElement {
+    return (
+        <>
+            <Notice
+                tone="success"
+                title="Collected"
+                message={`Hand over the order for ${formatTime(order.pickup_at)}.`}
+            />
+            <Block>
+                <Text role="heading" variant="display">{`#${order.number}`}</Text>
+                <Text variant="title">{order.customer_name}</Text>
+                <KitchenLines lines={order.lines} />
+            </Block>
+        </>
+    );
+}

@@ -1,0 +1,78 @@
+import {SECOND} from '@click-collect/core/rules/durations';
+import {makeStyles} from '@rneui/themed';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {Linking, StyleSheet, View} from 'react-native';
+import {Camera, useCameraDevice, useCameraPermission, useCodeScanner} from 'react-native-vision-camera';
+import {Notice} from '../../../components/Notice';
+import {size} from '../../../styles/theme';
+
+/** The camera reports a code many times a second. It is new again once it has been out of view for this long. */
+const OUT_OF_VIEW_MS = 2 * SECOND;
+
+interface Props {
+    isActive: boolean;
+    /** Says whether it took the code. If not, the code is offered again. */
+    onScan(text: string): boolean;
+}
+
+export function Scanner({isActive, onScan}: Props): ReactElement {
+    const styles = useStyles();
+    const device = useCameraDevice('back');
+    const {hasPermission, requestPermission} = useCameraPermission();
+    const [isRefused, setIsRefused] = useState(false);
+    const [hasFailed, setHasFailed] = useState(false);
+
+    const shouldAsk = isActive && !!device && !hasPermission && !isRefused;
+    useEffect(() => {
+        if (shouldAsk) {
+            void requestPermission().then(granted => setIsRefused(!granted));
+        }
+    }, [shouldAsk, requestPermission]);
+
+    const lastSeen = useRef(new Map<string, number>());
+    const codeScanner = useCodeScanner({
+        codeTypes: ['qr'],
+        onCodeScanned(codes) {
+            const now = Date.now();
+            const inView = new Map([...lastSeen.current].filter(([, time]) => now - time < OUT_OF_VIEW_MS));
+            for (const {value} of codes) {
+                if (value && (inView.has(value) || onScan(value))) {
+                    inView.set(value, now);
+                }
+            }
+            lastSeen.current = inView;
+        },
+    });
+
+    const typeInstead = {icon: 'camera', message: 'Type the code from the customer’s phone.'} as const;
+    if (!device) {
+        return <Notice {...typeInstead} title="This device cannot scan" />;
+    }
+    if (isRefused && !hasPermission) {
+        const action = {title: 'Open settings', onPress: () => Linking.openSettings()};
+        return <Notice {...typeInstead} title="The camera is not allowed" action={action} />;
+    }
+    if (hasFailed) {
+        const action = {title: 'Try the camera again', onPress: () => setHasFailed(false)};
+        return <Notice {...typeInstead} title="The camera has stopped" action={action} />;
+    }
+    return (
+        <View role="img" aria-label="Camera: hold the QR code in the frame" style={styles.view}>
+            {hasPermission && (
+                <Camera
+                    device={device}
+                    isActive={isActive}
+                    codeScanner={codeScanner}
+                    onError={() => setHasFailed(true)}
+                    style={StyleSheet.absoluteFill}
+                />
+            )}
+            <View style={styles.frame} />
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    view: {height: 240, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.onWarning},
+    frame: {width: 180, height: 180, borderWidth: 3, borderRadius: size.radius, borderColor: colors.onInfo},
+}));

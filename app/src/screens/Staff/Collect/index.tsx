@@ -1,0 +1,77 @@
+import {collectRequest} from '@click-collect/core/entities/order';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Block} from '../../../components/Block';
+import {Button} from '../../../components/Button';
+import {FormField} from '../../../components/FormField';
+import {FormScreen} from '../../../components/FormScreen';
+import {Screen} from '../../../components/Screen';
+import {useCollection} from '../../../services/collect';
+import {space, typeScale} from '../../../styles/theme';
+import {titled} from '../../../utils/navigation/commands';
+import {useIsVisible} from '../../../utils/navigation/hooks';
+import type {ScreenComponent} from '../../../utils/navigation/screenProps';
+import {HandOver} from './HandOver';
+import {Refusal} from './Refusal';
+import {Scanner} from './Scanner';
+import {WithoutCode} from './WithoutCode';
+
+export const Collect: ScreenComponent<'Staff/Collect'> = ({componentId}) => {
+    const isVisible = useIsVisible(componentId);
+    const collection = useCollection();
+    const form = useForm({resolver: zodResolver(collectRequest), defaultValues: {code: ''}});
+    const submitTyped = form.handleSubmit(collection.submit);
+
+    function startOver(): void {
+        form.reset();
+        collection.reset();
+    }
+
+    // The camera is off meanwhile, so that no scan replaces what is being handed over.
+    if (collection.data) {
+        return (
+            <Screen
+                footer={
+                    <Block>
+                        <Button title="Next customer" onPress={startOver} />
+                    </Block>
+                }>
+                <ScrollView>
+                    <HandOver order={collection.data} />
+                </ScrollView>
+            </Screen>
+        );
+    }
+
+    return (
+        <FormScreen>
+            <Scanner isActive={isVisible} onScan={qrText => collection.submit({qrText})} />
+            {collection.error && (
+                <Refusal error={collection.error} onRetry={() => collection.submit(collection.variables!)} />
+            )}
+            <Block>
+                <FormField
+                    control={form.control}
+                    name="code"
+                    label="Pickup code"
+                    autoCapitalize="characters"
+                    autoComplete="off"
+                    autoCorrect={false}
+                    enterKeyHint="go"
+                    submitBehavior="submit"
+                    selectTextOnFocus
+                    format={typed => typed.replace(/\s/g, '')}
+                    onSubmitEditing={() => submitTyped()}
+                    style={styles.code}
+                />
+                <Button title="Collect" busy={collection.isPending} onPress={() => submitTyped()} />
+            </Block>
+            <WithoutCode onCode={code => collection.submit({code})} />
+        </FormScreen>
+    );
+};
+
+Collect.options = titled('Collect');
+
+const styles = StyleSheet.create({code: {...typeScale.title, letterSpacing: space.sm, textAlign: 'center'}});
