@@ -7,9 +7,9 @@ import {townList} from '../../utils/townList';
 import {type Area, currentArea, perArea} from './areaStore';
 
 /** Without a boundary, a town serves no position further than this from its centre. */
-const REACH_KM = 9;
+const REACH_KM = 10;
 /** A covered centre may be this many times as far as an outside one: turning away a resident is the worse error. */
-const LEANING = 2;
+const LEANING = 2.5;
 /** A device may round the point that it was given. */
 const SAME_POINT_KM = 0.015;
 

@@ -7,9 +7,10 @@ import {readingsIn} from './geocoder/readings';
 
 /** A covered town's postcode is familiar to its users; for any other, the department says more. */
 export function townLabel({name, postcodes, department}: Town, covered: boolean): string {
-    const where = [postcodes[0], !covered && department && townList().departments[department]];
-    const shown = where.filter(part => part && part !== name);
-    return shown.length > 0 ? `${name} (${shown.join(', ')})` : name;
+    const postcode = postcodes.length === 1 ? postcodes[0] : postcodes.find(code => code.endsWith('000'));
+    const departmentName = department && !(covered && postcode) && townList().departments[department];
+    const where = [postcode, departmentName].filter(part => part && part !== name);
+    return where.length > 0 ? `${name} (${where.join(', ')})` : name;
 }
 
 function placeOf({town, district, covered, centre}: Entry): Place {

@@ -1,10 +1,9 @@
 import type {Entry, Gazetteer} from './gazetteer';
-import type {Word} from './words';
+import {POST_BOXES} from './vocabulary';
+import type {Range, Word} from './words';
 
 /** Words that tell where a town is, rather than name it: a postcode, a department, a region or a country. */
-export interface Clue {
-    start: number;
-    end: number;
+export interface Clue extends Range {
     /** A `number` is a department's or an arrondissement's, if it is not a house's. */
     kind: 'postcode' | 'number' | 'territory' | 'country';
     text: string;
@@ -15,45 +14,54 @@ export interface Clue {
 
 const MAX_CLUE_WORDS = 6;
 
-function departmentsOf(code: string): string[] {
-    return code.startsWith('20')
-        ? ['2A', '2B']
-        : [
-              code
-                  .slice(0, /^9[78]/.test(code) ? 3 : 2)
-                  .toUpperCase()
-                  .padStart(2, '0'),
-          ];
+/** Of a department's number or a postcode, with or without its leading zero. */
+function departmentsOf(typed: string): string[] {
+    const code = /^(\d|\d{4})$/.test(typed) ? `0${typed}` : typed.toUpperCase();
+    return code.startsWith('20') ? ['2A', '2B'] : [code.slice(0, /^9[78]/.test(code) ? 3 : 2)];
 }
 
 function isHouseNumber(words: Word[], end: number): boolean {
     return words.slice(end).find(word => word.kind !== 'mark' && word.kind !== 'filler')?.kind === 'streetType';
 }
 
-function clueOf(gazetteer: Gazetteer, words: Word[], start: number, end: number): Clue | undefined {
-    const text = words.slice(start, end).reduce((joined, word) => joined + word.text, '');
-    const clue = {start, end, text, towns: gazetteer.byPostcode.get(text) ?? []};
+function clueOf(gazetteer: Gazetteer, words: Word[], start: number, end: number, text: string): Clue | undefined {
+    const towns = gazetteer.byPostcode.get(text);
     const isOneWord = end - start === 1;
-    if ((isOneWord && /^\d{5}$/.test(text)) || (clue.towns.length > 0 && !isHouseNumber(words, end))) {
-        return {...clue, kind: 'postcode', departments: /^\d{5}$/.test(text) ? departmentsOf(text) : []};
+    const isFiveDigits = /^\d{5}$/.test(text);
+    // "33 600" is a postcode, but "44.84, 0" is not.
+    const isSpacedPostcode = towns && (!isFiveDigits || words[end - 1]!.text.length === 3);
+    if ((isOneWord && isFiveDigits) || (isSpacedPostcode && !isHouseNumber(words, end))) {
+        const departments = isFiveDigits ? departmentsOf(text) : [];
+        return {start, end, text, kind: 'postcode', departments, towns: towns ?? []};
     }
-    if (/^2[ab]$/.test(text) || (isOneWord && /^(\d\d?|9[78]\d)$/.test(text))) {
-        return isHouseNumber(words, end) ? undefined : {...clue, kind: 'number', departments: departmentsOf(text)};
+    if (/^2[ab]$/.test(text) || (isOneWord && /^(\d\d?|9[78]\d|\d{4})$/.test(text))) {
+        const departments = departmentsOf(text);
+        return isHouseNumber(words, end) ? undefined : {start, end, text, kind: 'number', departments, towns: []};
     }
     const departments = gazetteer.territories.get(text);
-    return departments && {...clue, kind: departments.length ? 'territory' : 'country', departments};
+    return (
+        departments && {start, end, text, kind: departments.length ? 'territory' : 'country', departments, towns: []}
+    );
 }
 
-/** From left to right, the longest first. */
+function longestClueFrom(gazetteer: Gazetteer, words: Word[], start: number): Clue | undefined {
+    let longest: Clue | undefined;
+    let text = '';
+    words.slice(start, start + MAX_CLUE_WORDS).forEach((word, at) => {
+        text += word.text;
+        longest = clueOf(gazetteer, words, start, start + at + 1, text) ?? longest;
+    });
+    return longest;
+}
+
 export function cluesIn(gazetteer: Gazetteer, words: Word[]): Clue[] {
     const clues: Clue[] = [];
-    for (let start = 0; start < words.length;) {
-        let clue: Clue | undefined;
-        for (let end = Math.min(words.length, start + MAX_CLUE_WORDS); end > start && !clue; end--) {
-            clue = clueOf(gazetteer, words, start, end);
+    for (let start = 0; start < words.length; start++) {
+        const isTaken = start < (clues.at(-1)?.end ?? 0) || POST_BOXES.has(words[start - 1]?.text ?? '');
+        const clue = !isTaken && longestClueFrom(gazetteer, words, start);
+        if (clue) {
+            clues.push(clue);
         }
-        clues.push(...(clue ? [clue] : []));
-        start = clue?.end ?? start + 1;
     }
     return clues;
 }

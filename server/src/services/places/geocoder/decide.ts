@@ -2,8 +2,8 @@ import type {GeocodeReply} from '@click-collect/core/entities/place';
 import type {Entry} from './gazetteer';
 import {Form} from './names';
 import type {Reading} from './readings';
-import {overlap} from './spans';
 import {OFFERED_WITHIN, SURE_LEAD} from './weights';
+import {overlap} from './words';
 
 const MAX_PLACES = 10;
 
@@ -24,19 +24,22 @@ function withoutStrayDistricts(readings: Reading[]): Reading[] {
 }
 
 function leadNeeded(best: Reading, rival: Reading): number {
-    if (rival.entry.town.code === best.entry.town.code) {
-        return best.entry.district && rival.entry.district ? SURE_LEAD.overHomonym : 0;
+    const [place, other] = [best.entry, rival.entry];
+    if (other.town.code === place.town.code) {
+        return place.district && other.district ? SURE_LEAD.overHomonym : 0;
+    }
+    if (rival.contradicted) {
+        return SURE_LEAD.overHomonym;
     }
     if (!overlap(best.span, rival.span)) {
         return SURE_LEAD.overOtherWords;
     }
-    if (!best.exact || (best.entry.district && rival.exact && rival.form !== Form.tail)) {
+    if (!best.exact || (place.district && rival.exact && rival.form !== Form.tail)) {
         return SURE_LEAD.whenMisspelt;
     }
-    const isPartOfDistrict = rival.entry.district && rival.form !== null && rival.form >= Form.short;
-    return rival.entry.covered && !best.entry.covered && !isPartOfDistrict
-        ? SURE_LEAD.overCoveredTown
-        : SURE_LEAD.overHomonym;
+    // "Senon" may be meant for the covered Cenon, and "Clermont" for Clermont-Ferrand.
+    const isLikelier = !other.district && (other.covered || other.town.population > place.town.population);
+    return isLikelier && !place.covered ? SURE_LEAD.overLikelierPlace : SURE_LEAD.overHomonym;
 }
 
 export function decide(readings: Reading[]): {match: GeocodeReply['match']; entries: Entry[]} {
@@ -45,12 +48,15 @@ export function decide(readings: Reading[]): {match: GeocodeReply['match']; entr
     if (!best) {
         return {match: 'none', entries: []};
     }
-    const close = ranked.filter(({score}) => score - best.score <= OFFERED_WITHIN);
-    const isContested = close.some(
+    // When a name and a postcode disagree, either may be the mistake.
+    const offered = ranked.filter(
+        ({score, form}) => score - best.score <= OFFERED_WITHIN || (best.contradicted && form === null),
+    );
+    const isContested = offered.some(
         rival => rival.entry !== best.entry && rival.score - best.score < leadNeeded(best, rival),
     );
     return {
-        match: best.doubtful || isContested ? 'choice' : 'town',
-        entries: [...new Set(close.map(({entry}) => entry))].slice(0, MAX_PLACES),
+        match: best.guessed || best.contradicted || isContested ? 'choice' : 'town',
+        entries: [...new Set(offered.map(({entry}) => entry))].slice(0, MAX_PLACES),
     };
 }

@@ -67,6 +67,10 @@ export const gazetteerOf = perArea((area): Gazetteer => {
     return {
         shelves: [{entries, names}, own],
         byPostcode,
-        territories: new Map(territories.map(({name, departments}) => [keyOf(name), departments])),
+        territories: new Map(
+            territories.flatMap(({name, departments}) =>
+                [name, name.replace(/^La /, '')].map(each => [keyOf(each), departments] as const),
+            ),
+        ),
     };
 });

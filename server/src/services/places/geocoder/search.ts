@@ -7,14 +7,14 @@ export interface Hit {
     edits: number;
 }
 
-/** The first position in [from, to) that fails `isBefore`, which must hold for a leading run of the keys only. */
-function bisect(keys: string[], from: number, to: number, isBefore: (key: string) => boolean): number {
+/** The first position in [from, to) whose key has `letter`, or a later one, at `depth`. */
+function firstFrom(keys: string[], from: number, to: number, depth: number, letter: number): number {
     while (from < to) {
         const middle = (from + to) >>> 1;
-        if (isBefore(keys[middle]!)) {
-            from = middle + 1;
-        } else {
+        if (keys[middle]!.charCodeAt(depth) >= letter) {
             to = middle;
+        } else {
+            from = middle + 1;
         }
     }
     return from;
@@ -24,21 +24,26 @@ function hitAt({places, forms}: KeyTable, at: number, edits: number): Hit {
     return {place: places[at]!, form: forms[at] as Form, edits};
 }
 
-function hitsFrom(table: KeyTable, typed: string, accepts: (key: string) => boolean): Hit[] {
-    const {keys} = table;
+function rangeWithPrefix(keys: string[], prefix: string): [from: number, to: number] {
+    let [from, to] = [0, keys.length];
+    for (let depth = 0; depth < prefix.length && from < to; depth++) {
+        from = firstFrom(keys, from, to, depth, prefix.charCodeAt(depth));
+        to = firstFrom(keys, from, to, depth, prefix.charCodeAt(depth) + 1);
+    }
+    return [from, to];
+}
+
+export function lookUpByPrefix(table: KeyTable, typed: string, maxLength = Infinity): Hit[] {
+    const [from, to] = rangeWithPrefix(table.keys, typed);
     const hits: Hit[] = [];
-    for (let at = bisect(keys, 0, keys.length, key => key < typed); at < keys.length && accepts(keys[at]!); at++) {
+    for (let at = from; at < to && table.keys[at]!.length <= maxLength; at++) {
         hits.push(hitAt(table, at, 0));
     }
     return hits;
 }
 
 export function lookUpExactly(table: KeyTable, typed: string): Hit[] {
-    return hitsFrom(table, typed, key => key === typed);
-}
-
-export function lookUpByPrefix(table: KeyTable, typed: string): Hit[] {
-    return hitsFrom(table, typed, key => key.startsWith(typed));
+    return lookUpByPrefix(table, typed, typed.length);
 }
 
 /**
@@ -84,24 +89,44 @@ export function lookUpByEdits(table: KeyTable, typed: string, maxEdits: number):
         return least;
     }
 
-    function walk(from: number, to: number, depth: number): void {
+    /** With no edit to spare, the next letter must be one of the typed ones near the diagonal. */
+    function lettersAfter(depth: number): number[] {
+        const near = typed.slice(Math.max(0, depth - maxEdits), depth + maxEdits + 1);
+        return [...new Set(near)].map(letter => letter.charCodeAt(0));
+    }
+    const nextLetters = Array.from({length: width + maxEdits}, (_, depth) => lettersAfter(depth));
+
+    function descend(from: number, to: number, depth: number): number {
+        const letter = keys[from]!.charCodeAt(depth);
+        const end = firstFrom(keys, from + 1, to, depth, letter + 1);
+        const least = fillRow(keys[from]!, depth + 1);
+        if (least <= maxEdits) {
+            walk(from, end, depth + 1, least);
+        }
+        return end;
+    }
+
+    function walk(from: number, to: number, depth: number, least: number): void {
         const edits = matrix[depth * width + typed.length]!;
         for (; from < to && keys[from]!.length === depth; from++) {
             if (edits <= maxEdits) {
                 hits.push(hitAt(table, from, edits));
             }
         }
-        while (from < to) {
-            const first = keys[from]!;
-            const letter = first.charCodeAt(depth);
-            const end = bisect(keys, from + 1, to, key => key.charCodeAt(depth) === letter);
-            if (fillRow(first, depth + 1) <= maxEdits) {
-                walk(from, end, depth + 1);
+        if (least < maxEdits) {
+            while (from < to) {
+                from = descend(from, to, depth);
             }
-            from = end;
+            return;
+        }
+        for (const letter of nextLetters[depth]!) {
+            const start = firstFrom(keys, from, to, depth, letter);
+            if (start < to && keys[start]!.charCodeAt(depth) === letter) {
+                descend(start, to, depth);
+            }
         }
     }
 
-    walk(0, keys.length, 0);
+    walk(0, keys.length, 0, 0);
     return hits;
 }

@@ -1,16 +1,13 @@
-const VOWEL = '[aeiouy]';
-
 /** In order. Capitals stand for sounds that are settled, so that later rules leave them alone. */
 const RULES: [RegExp, string][] = [
     [/ph/g, 'f'],
     [/s?ch|sh/g, 'H'],
     [/h/g, ''],
-    [/c(?=[eiy])/g, 'ss'],
+    [/c(?=[eiy])/g, 's'],
     [/qu?|c/g, 'k'],
     [/ge(?=[ao])|g(?=[eiy])/g, 'j'],
     [/gu(?=[eiy])/g, 'g'],
     [/gni?|nn?[iy](?=[aeo])/g, 'N'],
-    [new RegExp(`(?<=${VOWEL})s(?=${VOWEL})`, 'g'), 'z'],
     [/w/g, 'v'],
     [/(?<=[aeu])il(l+i?|$)|(?<=[ao])[yi](?=[aeo])|ll?[iy](?=[aeo])/g, 'Y'],
     [/y/g, 'i'],
@@ -23,7 +20,9 @@ const RULES: [RegExp, string][] = [
     [/[ae]i|o?eu|oe/g, 'e'],
     [/(.)\1+/g, '$1'],
     [/(?<=..)(e[rz]?|e?[tdp]?[sx]|e?[tdp])$/, ''],
+    [/(?<=[aeiouAIOU][^aeiouAIOU]+)e(?=[^aeiouAIOU][aeiouAIOU])/g, ''],
     [/x/g, 'ks'],
+    [/z/g, 's'],
 ];
 
 /** How a folded word sounds in French, roughly: "bordeaux" and "bordo" give the same. */

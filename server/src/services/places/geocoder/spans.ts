@@ -1,128 +1,99 @@
 import type {Clue} from './clues';
-import {ARTICLES, FILLERS, LOCATIVES, NEARNESS, SAINTS, STREET_NAME_ENDINGS, STREET_NAME_OPENERS} from './vocabulary';
-import {CONTEXT_COST, type TOLERANCE} from './weights';
-import type {Word} from './words';
+import type {Gazetteer} from './gazetteer';
+import {Form, spellingKey} from './names';
+import {lookUpExactly} from './search';
+import {type Surroundings, surroundingsOf} from './surroundings';
+import {ARTICLES, FILLERS, LOCATIVES, SAINTS, STREET_NAME_ENDINGS, STREET_NAME_OPENERS} from './vocabulary';
+import type {TOLERANCE} from './weights';
+import type {Range, Word} from './words';
 
-/** A run of words that may name a place, with what the rest of the text says about that. */
-export interface Span {
-    start: number;
-    end: number;
+/** A run of words that may name a place. */
+export interface Span extends Range, Surroundings {
     words: string[];
     setting: keyof typeof TOLERANCE;
-    /** An unexplained word touches it. */
-    attached: boolean;
     /** It is everyday words, such as "rue" or "Gironde", or holds a number: only an exact, whole name will do. */
     literal: boolean;
-    clues: Clue[];
-    cost: number;
 }
-
-type Range = Pick<Span, 'start' | 'end'>;
 
 const MAX_SPAN_WORDS = 10;
 
-export function overlap(a: Range, b: Range): boolean {
-    return a.start < b.end && b.start < a.end;
-}
-
-function isAbout(words: Word[], clue: Clue, span: Range): boolean {
-    if (overlap(clue, span) || clue.kind === 'postcode') {
-        return !overlap(clue, span);
-    }
-    if (clue.end <= span.start) {
-        return (
-            clue.start === 0 &&
-            words.slice(clue.end, span.start).every(({kind}) => kind !== 'plain' && kind !== 'streetType')
-        );
-    }
-    // "Pessac, rue du Nord" and "Pessac, appartement 12" name no department.
-    const {street} = words[clue.start]!;
-    return clue.kind === 'number' ? clue.start === span.end : !street || street.start < span.start;
-}
-
-/** The first word in one direction that is not a link, unless the part of the text ends before it. */
-function neighbour(words: Word[], from: number, step: 1 | -1): number | undefined {
-    for (let at = from + step; words[at] && !words[step === 1 ? at : at + 1]!.opensPart; at += step) {
-        if (words[at]!.kind !== 'link') {
-            return at;
-        }
-    }
-    return undefined;
-}
-
 /** "Rue de Paris", "avenue de la Porte de Châtillon". */
 function namesStreet(words: Word[], start: number): boolean {
-    const {street} = words[start]!;
+    const {street, kind, text} = words[start]!;
     const before = words[start - 1];
-    return street !== null && (!street.named || (before?.kind === 'link' && !LOCATIVES.has(before.text)));
+    const isLinked =
+        (kind === 'link' && !ARTICLES.has(text)) || (before?.kind === 'link' && !LOCATIVES.has(before.text));
+    return street !== null && (!street.named || isLinked);
+}
+
+/** Where the longest town name that begins at `start` ends: "route de Bois-Colombes" is not in Colombes. */
+function endOfTownName({shelves}: Gazetteer, texts: string[], start: number): number {
+    let end = Math.min(texts.length, start + MAX_SPAN_WORDS);
+    const isTown = (key: string): boolean =>
+        shelves.some(({names, entries}) =>
+            lookUpExactly(names.bySpelling, key).some(
+                ({form, place}) => form === Form.full && !entries[place]!.district,
+            ),
+        );
+    while (end > start && !isTown(spellingKey(texts.slice(start, end)))) {
+        end--;
+    }
+    return end;
 }
 
 /** "Rue Paul Bert" and "rue du Cheval Blanc", but not "rue Saint-Paul Tresses". */
 function endsStreetName(words: Word[], {start, end}: Range): boolean {
     const [earlier = '', before = ''] = [words[start - 2]?.text, words[start - 1]?.text];
     const isCalledFor = SAINTS.has(before) || (STREET_NAME_OPENERS.has(before) && !STREET_NAME_OPENERS.has(earlier));
-    return end - start === 1 && (isCalledFor || STREET_NAME_ENDINGS.has(words[start]!.text));
+    const isOneName = end - start === (SAINTS.has(words[start]!.text) ? 2 : 1);
+    return isOneName && (isCalledFor || STREET_NAME_ENDINGS.has(words[start]!.text));
 }
 
-/** The rest of the text, seen from some of its words. */
-export function surroundings(words: Word[], allClues: Clue[], range: Range): Pick<Span, 'clues' | 'attached' | 'cost'> {
-    const {start, end} = range;
-    const clues = allClues.filter(clue => isAbout(words, clue, range));
-    const isLeftOver = (at: number): boolean =>
-        (at < start || at >= end) && !clues.some(clue => clue.start <= at && at < clue.end);
-    const isPlain = (at: number | undefined): boolean =>
-        at !== undefined && words[at]!.kind === 'plain' && isLeftOver(at);
-    const [before, after] = [neighbour(words, start, -1), neighbour(words, end - 1, 1)];
-    const textAt = (at: number | undefined): string => words[at ?? -1]?.text ?? '';
-    const attached =
-        (isPlain(before) && !words[before!]!.street) ||
-        isPlain(after) ||
-        (after === undefined && words[end]?.opensPart === false);
-
-    let cost = attached ? CONTEXT_COST.attachedWord : 0;
-    words.forEach(({kind, text}, at) => {
-        // "La Chapelle" is a longer name than "Chapelle".
-        const isPlainWord = kind === 'plain' || kind === 'streetType' || (at === start - 1 && ARTICLES.has(text));
-        if ((isPlainWord || kind === 'filler') && isLeftOver(at)) {
-            cost += isPlainWord ? CONTEXT_COST.plainWord : CONTEXT_COST.filler;
-        }
-    });
-    cost += clues.some(({kind}) => kind === 'territory') ? CONTEXT_COST.territory : 0;
-    cost +=
-        (words[before ?? -1] && NEARNESS.has(textAt(before ?? undefined))) ||
-        textAt(start - 2) === 'pres' ||
-        textAt(start - 1) === 'pres'
-            ? CONTEXT_COST.onlyNearby
-            : 0;
-    return {clues, attached, cost};
-}
-
-function isLiteral(inside: Word[], clues: Clue[], {start, end}: Range): boolean {
-    const significant = inside.filter(word => word.kind !== 'link');
-    const isEveryday = ({kind, text}: Word): boolean => kind === 'streetType' || kind === 'mark' || FILLERS.has(text);
+function isLiteral(words: Word[], clues: Clue[], {start, end}: Range): boolean {
+    const inside = words.slice(start, end);
+    const isEveryday = ({kind, text}: Word): boolean =>
+        kind === 'link' || kind === 'streetType' || text.length === 1 || FILLERS.has(text);
+    // "Le", when it is all that has been typed so far, begins a name.
+    const isUnfinished = inside.length === words.length && inside.every(({kind}) => kind === 'link');
     return (
-        significant.some(word => /\d/.test(word.text)) ||
-        (significant.length > 0 && significant.every(isEveryday)) ||
+        inside.some(({text}) => /\d/.test(text)) ||
+        (!isUnfinished && inside.every(isEveryday)) ||
         clues.some(clue => clue.start <= start && end <= clue.end)
     );
 }
 
+function settingOf(words: Word[], span: Omit<Span, 'setting'>): Span['setting'] {
+    const inside = words.slice(span.start, span.end);
+    const isInStreet = inside[0]!.street !== null;
+    const isStrayEverydayWord = span.literal && span.cost > 0 && inside.every(({kind}) => kind !== 'plain');
+    // "Grande rue".
+    const opensStreet = STREET_NAME_OPENERS.has(inside[0]!.text) && words[span.start + 1]?.kind === 'streetType';
+    if ((isInStreet && endsStreetName(words, span)) || isStrayEverydayWord || opensStreet) {
+        return 'streetLike';
+    }
+    if (span.attached) {
+        return 'inPhrase';
+    }
+    return inside.some(word => word.street) ? 'afterStreet' : 'clear';
+}
+
 /** The likeliest first. */
-export function spansOf(words: Word[], clues: Clue[]): Span[] {
+export function spansOf(gazetteer: Gazetteer, words: Word[], clues: Clue[]): Span[] {
+    const texts = words.map(word => word.text);
     const spans: Span[] = [];
+    let endOfStreetName = 0;
     for (let start = 0; start < words.length; start++) {
-        const lastEnd = namesStreet(words, start) ? start : Math.min(words.length, start + MAX_SPAN_WORDS);
-        for (let end = start + 1; end <= lastEnd; end++) {
-            const range = {start, end};
-            const inside = words.slice(start, end);
-            const around = surroundings(words, clues, range);
-            const literal = isLiteral(inside, clues, range);
-            const isStreetLike =
-                (words[start]!.street !== null && endsStreetName(words, range)) ||
-                (inside.every(({kind}) => kind !== 'plain') && literal && around.cost > 0);
-            const isCrowded = words[start]!.street !== null || around.attached;
-            const setting = isStreetLike ? 'streetLike' : isCrowded ? 'crowded' : 'clear';
-            spans.push({start, end, words: inside.map(word => word.text), setting, literal, ...around});
+        if (words[start]!.street?.named === false) {
+            endOfStreetName = Math.max(endOfStreetName, endOfTownName(gazetteer, texts, start));
+        }
+        if (namesStreet(words, start) || (start < endOfStreetName && words[start]!.street)) {
+            continue;
+        }
+        for (let end = start + 1; end <= Math.min(words.length, start + MAX_SPAN_WORDS); end++) {
+            const {attached, clues: about, cost} = surroundingsOf(words, clues, {start, end});
+            const literal = isLiteral(words, clues, {start, end});
+            const span = {start, end, words: texts.slice(start, end), attached, literal, clues: about, cost};
+            spans.push(Object.assign(span, {setting: settingOf(words, span)}));
         }
     }
     return spans.sort((a, b) => a.cost - b.cost);

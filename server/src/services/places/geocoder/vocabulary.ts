@@ -15,12 +15,22 @@ export const STREET_TYPES = words(`
     promenade esplanade parvis chaussee montee rocade rondpoint mail cour clos cite villa residence res lotissement lotiss
     hameau lieudit domaine immeuble batiment bat street road strasse`);
 
+/** The number after one of these is no postcode. */
+export const POST_BOXES = words('bp cs tsa');
+
+/** "Cestas, près de Bordeaux" is not in Bordeaux. */
+export const NEARNESS = words('pres proche cote vers autour environs banlieue near');
+
 /** They may stand beside a town's name and say nothing about which town it is. */
-export const FILLERS = words(`
-    cedex cdx bp cs tsa france fr fra metropolitaine bis ter quater er ere eme ieme em nd nde arrondissement arr arrt ardt
+export const FILLERS = new Set([
+    ...POST_BOXES,
+    ...NEARNESS,
+    ...words(`
+    cedex cdx france fr fra metropolitaine bis ter quater er ere eme ieme em nd nde arrondissement arr arrt ardt
     ii iii iv vi vii viii ix xi xii xiii xiv xv xvi xvii xviii xix xx appartement appt apt app etage escalier no numero
     adresse cp code postal departement dept dpt ville commune centre quartier metropole sud est ouest
-    je suis habite vis moi chez dans`);
+    je suis habite vis moi chez dans`),
+]);
 
 /** As harmless beside a town's name, but a district's name may begin with one. */
 export const LANDMARKS = words('gare aeroport mairie');
@@ -28,15 +38,12 @@ export const LANDMARKS = words('gare aeroport mairie');
 /** Links that lead from a street to its town: "avenue de Bordeaux à Carbon-Blanc". */
 export const LOCATIVES = words('a au aux');
 
-/** "Cestas, près de Bordeaux" is not in Bordeaux. */
-export const NEARNESS = words('pres proche cote vers autour environs banlieue near');
-
 /** In a street's name these call for one more word: titles, adjectives and given names. */
 export const STREET_NAME_OPENERS = new Set([
     ...SAINTS,
     ...words(`
     general gal gen marechal mal president pdt docteur dr professeur pr colonel commandant cdt capitaine lieutenant amiral
-    sergent abbe cardinal chanoine pere frere freres soeur monseigneur roi reine duc comte maitre doyen recteur notre
+    sergent abbe cardinal chanoine pere frere freres soeur monseigneur roi reine duc comte maitre doyen recteur notre faubourg
     grand grande grands grandes petit petite petits petites vieux vieille vieilles vieil haut hauts bas beau
     bel belle bon bons bonne ancien ancienne anciens nouveau nouvelle deux trois quatre cinq sept
     adolphe adrien aime alain albert alexandre alexis alfred alphonse ambroise amedee anatole andre anne antoine aristide

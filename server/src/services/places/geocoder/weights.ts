@@ -6,9 +6,7 @@ import {Form} from './names';
  * A reading's score is its costs less its place's prominence, and the lowest wins. One point is what a tenfold
  * population is worth. Prominence runs from 2 to 8, so it never makes up for a whole word or a whole edit.
  */
-const PROMINENCE = {least: 2, most: 5.5, district: 3.9, covered: 8};
-
-export const MOST_PROMINENCE = PROMINENCE.covered;
+export const PROMINENCE = {least: 2, most: 5.5, district: 4, covered: 8};
 
 export function prominenceOf({town, district, covered}: Entry): number {
     if (covered) {
@@ -24,10 +22,10 @@ export const SPELLING_COST = {
     edit: 10,
     byEar: 11,
     /** Added when it is only a part of a name, or an old name, that is misspelt. */
-    ofPartialName: 5,
+    ofPartialName: 3.5,
 };
 
-export const FORM_COST: Record<Form, number> = {
+const FORM_COST: Record<Form, number> = {
     [Form.full]: 0,
     [Form.loose]: 1,
     [Form.withTown]: 0,
@@ -37,18 +35,24 @@ export const FORM_COST: Record<Form, number> = {
 };
 
 /** Low enough for a covered town's short name to outrank any outside town's full name. */
-export const COVERED_SHORT_NAME_COST = 1.4;
+const COVERED_SHORT_NAME_COST = 1.4;
+
+export function formCost(form: Form, {covered, district}: Entry): number {
+    return form === Form.short && covered && !district ? COVERED_SHORT_NAME_COST : FORM_COST[form];
+}
 
 export const CONTEXT_COST = {
     /** Each word that the reading leaves unexplained: this is what makes the longest name win. */
     plainWord: 7,
     filler: 5,
     /** An unexplained word touches the name, which may be part of a longer, misspelt one. */
-    attachedWord: 18,
+    attachedWord: 22,
+    /** The name ends a street's line, and another line follows. */
+    notLastLine: 7,
     /** "Près de Bordeaux". */
     onlyNearby: 10,
     /** "Marne" in "Villiers-sur-Marne" is rather the name's end than a department. */
-    territory: 4,
+    territory: 5,
     /** A postcode with no name. */
     noName: 4,
 };
@@ -64,17 +68,22 @@ export const FIT_COST: Record<Fit, number> = {
 /** A match is believed while its name's cost, less prominence, is at most `base + perLetter × letters`. */
 export const TOLERANCE = {
     /** The words stand by themselves. */
-    clear: {base: 1, perLetter: 2},
-    /** They may be the end of a street's name, or part of some other phrase. */
-    crowded: {base: -5, perLetter: 1.5},
+    clear: {base: 2, perLetter: 2},
+    /** They follow a street's name, and may be its end. */
+    afterStreet: {base: -5, perLetter: 1.5},
+    /** They touch an unexplained word, and may be part of some other phrase. */
+    inPhrase: {base: -8.2, perLetter: 1.25},
     /** They probably are the end of a street's name: only a large town, spelt right, is believed. */
     streetLike: {base: -4, perLetter: 0},
 };
 
 export const TOLERANCE_WHEN_CLUE_AGREES = 10;
 
-/** How far the best reading must lead the next town's, for the geocoder to be sure. */
-export const SURE_LEAD = {overHomonym: 1, overCoveredTown: 3.5, whenMisspelt: 4.5, overOtherWords: 6};
+/** Beyond this cost for each letter typed, a believed match is still only a guess. */
+export const SURE_COST_PER_LETTER = 0.8;
+
+/** How far the best reading must lead another place's, for the geocoder to be sure. */
+export const SURE_LEAD = {overHomonym: 1, overLikelierPlace: 3.5, whenMisspelt: 4.5, overOtherWords: 6};
 
 /** Readings further than this behind the best are not offered. */
 export const OFFERED_WITHIN = 11;

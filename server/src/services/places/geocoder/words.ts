@@ -11,11 +11,25 @@ export interface Word {
     street: {start: number; named: boolean} | null;
 }
 
+/** Positions in a list of words; `end` is excluded. */
+export interface Range {
+    start: number;
+    end: number;
+}
+
+export function overlap(a: Range, b: Range): boolean {
+    return a.start < b.end && b.start < a.end;
+}
+
 const BREAK = /[,;:()[\]|\n]|\s[-–—/]/;
 
-function kindOf(text: string): Word['kind'] {
+function kindOf(text: string, before: Word | undefined): Word['kind'] {
     if (LINKS.has(text)) {
         return 'link';
+    }
+    // A letter after a word may begin the next one, as in "Vitry-le-F"; not so in "12 B".
+    if (/^[a-z]$/.test(text) && (before?.kind === 'plain' || before?.kind === 'link')) {
+        return 'plain';
     }
     if (STREET_TYPES.has(text)) {
         return 'streetType';
@@ -27,9 +41,12 @@ function kindOf(text: string): Word['kind'] {
 }
 
 function split(part: string): string[] {
-    // On a French keyboard, é and è share their keys with 2 and 7.
-    const folded = foldPlaceText(part).replace(/(?<=[a-z])[27](?=[a-z]{3})/g, 'e');
-    return folded.replace(/\b(lieu) (dit)\b/, '$1$2').match(/\d+|[^\d ]+/g) ?? [];
+    const mended = foldPlaceText(part)
+        // On a French keyboard, é and è share their keys with 2 and 7.
+        .replace(/(?<=[a-z])[27](?=[a-z]{3})/g, 'e')
+        .replace(/\bst(?=[bcdfgjlmnpqv][a-z]{3})/g, 'saint ')
+        .replace(/\blieu dit\b/g, 'lieudit');
+    return mended.match(/\d+|[^\d ]+/g) ?? [];
 }
 
 /** The street that is still running after the last of these words. */
@@ -49,7 +66,8 @@ export function wordsOf(text: string): Word[] {
     const words: Word[] = [];
     for (const part of text.split(BREAK)) {
         split(part).forEach((word, at) => {
-            words.push({text: word, kind: kindOf(word), opensPart: at === 0, street: at ? streetAfter(words) : null});
+            const kind = kindOf(word, at ? words.at(-1) : undefined);
+            words.push({text: word, kind, opensPart: at === 0, street: at ? streetAfter(words) : null});
         });
     }
     return words;
