@@ -1,5 +1,9 @@
 module.exports = {
     presets: ['module:@react-native/babel-preset'],
-    // zod ships `export * as`, which the preset leaves alone.
-    plugins: ['@babel/plugin-transform-export-namespace-from'],
+    plugins: [
+        // zod ships `export * as`, which the preset leaves alone.
+        '@babel/plugin-transform-export-namespace-from',
+        // keyboard-controller's handlers are worklets. This plugin must come last.
+        'react-native-worklets/plugin',
+    ],
 };
