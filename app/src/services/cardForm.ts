@@ -19,7 +19,7 @@ export function formatCardNumber(typed: string): string {
 
 /** "1228", "12/2028" and "1/28" become "12/28", "12/28" and "01/28". */
 export function formatExpiry(typed: string): string {
-    const digits = digitsOf(typed.replace(/^([2-9]|1(?=\D))/, '0$1')).replace(/^(\d\d)20(\d\d)$/, '$1$2');
+    const digits = digitsOf(typed.replace(/^\D*([2-9]|1(?=\D))/, '0$1')).replace(/^(\d\d)20(\d\d)$/, '$1$2');
     const longest = digits.slice(2, 4) === '20' ? 5 : 4;
     return digits.slice(0, longest).replace(/^(\d\d)(?=\d)/, '$1/');
 }

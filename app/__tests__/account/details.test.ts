@@ -1,0 +1,74 @@
+import {field, fill, launch, network, PASSWORD, people, see, seeNo, tap} from '../support';
+import {customerAtAccount, openAccountTab, stored, typeCard} from './steps';
+
+test('a customer corrects a card, saves it and removes it, and its number is kept nowhere', async () => {
+    const customer = await customerAtAccount();
+    await tap('Saved cards');
+    await tap('Add a card');
+    await typeCard('4242424242424241');
+    await tap('Save card');
+    await see('Check the card number');
+    await typeCard('4000000000000002');
+    await tap('Save card');
+    await see(/The card was declined/);
+    await tap('Cancel');
+    await tap('Keep editing');
+    expect(field('Card number')).toHaveDisplayValue('4000 0000 0000 0002');
+
+    await typeCard('5555555555554444');
+    await tap('Save card');
+    await see('Expires 12/2040');
+    const {queryClient} = require('../../src/utils/queryClient');
+    const cached = [...queryClient.getQueryCache().getAll(), ...queryClient.getMutationCache().getAll()];
+    expect(stored() + JSON.stringify(cached.map(({state}) => state))).not.toMatch(/5555 ?5555|4000 ?0000/);
+
+    await tap('Remove Mastercard •••• 4444');
+    await tap('Remove');
+    await see('No saved cards');
+    expect(await customer.get('/cards')).toEqual({cards: []});
+});
+
+test('a customer changes name, loses nothing to a failed save, and any name stays text', async () => {
+    const customer = await customerAtAccount();
+    network.dropRequest('PATCH /me');
+    await tap('Profile');
+    await fill('Name', 'Camille');
+    await tap('Save');
+    await see(/The server cannot be reached/);
+    await tap('Save');
+    await see('Camille');
+
+    for (const name of ['<b>x</b>', "'; --", '=1+1', '🍕 Zoé']) {
+        await tap('Profile');
+        await fill('Name', name);
+        await tap('Save');
+        await see(name);
+        expect((await customer.get('/me')).display_name).toBe(name);
+    }
+    await launch();
+    await openAccountTab();
+    await see('🍕 Zoé');
+    await see('Z');
+});
+
+test('a customer changes password only with the current one, and stays signed in', async () => {
+    const {email} = await customerAtAccount();
+    await tap('Password');
+    await fill('New password', 'short');
+    await tap('Save');
+    await see('Enter your password');
+    await see('Use at least 8 characters');
+    await fill('Current password', 'not my password');
+    await fill('New password', 'a new password');
+    await tap('Save');
+    await see('That is not your current password');
+
+    await fill('Current password', PASSWORD);
+    await tap('Save');
+    await see('Password saved');
+    await seeNo('New password');
+    await expect(people.signIn(email)).rejects.toThrow('401');
+    await expect(people.signIn(email, 'a new password')).resolves.toBeDefined();
+    await tap('Saved cards');
+    await see('No saved cards');
+});

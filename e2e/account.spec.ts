@@ -1,0 +1,61 @@
+import {expect, expectAccessible, onScreen, PASSWORD, test} from './support';
+
+test.use({permissions: ['geolocation'], geolocation: {latitude: 44.8058, longitude: -0.6305}});
+
+test('a newcomer signs up, tops up, saves a card, takes the money back and deletes the account', async ({page}) => {
+    const tap = (name: string | RegExp) => page.getByRole('button', {name, exact: true}).click();
+    const fill = (label: string, text: string) => onScreen(page).getByLabel(label, {exact: true}).fill(text);
+    async function check(text: string) {
+        await expect(onScreen(page).getByText(text, {exact: true})).toBeVisible();
+        await expectAccessible(page);
+    }
+
+    await page.goto('/');
+    await check('Click & Collect');
+    await tap('New here? Sign up');
+    await fill('Name', '<b>Camille</b>');
+    await page.keyboard.press('Enter');
+    await page.keyboard.type('camille@test.example\n');
+    await page.keyboard.type(`${PASSWORD}\n`);
+    await tap('Use my location');
+    await page.getByRole('tab', {name: 'Account'}).click();
+    await check('<b>Camille</b>');
+
+    await tap(/^Wallet/);
+    await tap('Top up');
+    await check('Amount');
+    await tap('Add €10.00');
+    await check('+€10.00');
+    await tap('Back');
+
+    await tap('Saved cards');
+    await tap('Add a card');
+    await fill('Card number', '4242424242424242');
+    await fill('Expiry', '1240');
+    await fill('Security code', '123');
+    await check('Visa');
+    await tap('Save card');
+    await check('Visa •••• 4242');
+    await tap('Back');
+
+    await tap('Delete account');
+    await check('Your wallet holds €10.00');
+    await tap('Refund €10.00');
+    await tap('Delete my account');
+    await tap('Delete');
+    await check('Your account has been deleted.');
+});
+
+test('a customer signs in by the link that the demo prints', async ({page, people, demo}) => {
+    const {email} = await people.signUp();
+    await page.goto('/');
+    await page.getByRole('button', {name: 'magic link'}).click();
+    await page.getByLabel('E-mail').fill(email);
+    await page.getByRole('button', {name: 'Send the link'}).click();
+    await expect.poll(demo.output).toContain('#magic-link=');
+
+    await page.goto('about:blank');
+    await page.goto(/http\S+#magic-link=\S+/.exec(demo.output())![0]);
+    await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
+    await expect(page.getByRole('button', {name: 'Choose a town instead'})).toBeVisible();
+});
