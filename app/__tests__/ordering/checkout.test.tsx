@@ -1,0 +1,171 @@
+import {control, device, fill, goBack, launch, network, see, seeNo, server, skipSeconds, tap} from '../support';
+import {
+    add,
+    balanceOf,
+    checkOut,
+    customerInPessac,
+    editItem,
+    editRestaurant,
+    ordersOf,
+    pay,
+    seePaid,
+    typeCard,
+} from './steps';
+
+test('a returning customer goes from Nearby to a paid order in 5 taps, with the card that they saved', async () => {
+    const customer = await customerInPessac(2000);
+    await checkOut('Margherita');
+    await tap('New card');
+    await typeCard();
+    await tap('Save this card');
+    await pay();
+    await seePaid();
+
+    await launch();
+    for (const target of ['Test Pizzeria', 'Marinara', /^Add ·/, 'View cart', /^Pay ·/]) {
+        await tap(target);
+    }
+    await seePaid();
+    expect(await ordersOf(customer)).toMatchObject([{total_cents: 900, card: {last4: '4242'}}, {total_cents: 1250}]);
+});
+
+test('a customer chooses options and quantities, and finds the cart after a restart', async () => {
+    const customer = await customerInPessac(5000);
+    await tap('Test Pizzeria');
+    await tap('Margherita');
+    await tap('Extra cheese');
+    await tap('One more Margherita');
+    await tap('Add · €28.00');
+    await add('Garlic bread');
+
+    await launch();
+    await tap('View cart');
+    await tap('One more Margherita');
+    await tap('Remove Garlic bread');
+    await tap('13:00');
+    await tap('Pay · €42.00');
+    await seePaid();
+    await see('3 × Margherita');
+    expect(await ordersOf(customer)).toMatchObject([
+        {
+            pickup_at: '2027-01-12T13:00:00+01:00',
+            lines: [{qty: 3, unit_cents: 1250, options: [{label: 'Extra cheese'}]}],
+        },
+    ]);
+});
+
+test("a cart is replaced by another restaurant's only after a question", async () => {
+    await customerInPessac();
+    await tap('Test Pizzeria');
+    await add('Margherita');
+    await goBack();
+    await tap('Test Tacos');
+    await tap('Chicken tacos');
+    await tap(/^Add ·/);
+    await tap('Keep my cart');
+    await tap(/^Add ·/);
+    await tap('Replace cart');
+    await see('1 item · Test Tacos');
+});
+
+test('a price raised just before Pay charges nothing, and the new total is asked for again', async () => {
+    const customer = await customerInPessac(2000);
+    await checkOut('Garlic bread');
+    await tap('One more Garlic bread');
+    await see('12:30');
+    await editItem('Garlic bread', {price_cents: 700});
+    await tap('Pay · €10.00');
+    await see(/^Prices have changed. Nothing was charged/);
+    await see('Garlic bread is now €7.00 (it was €5.00).');
+    expect(await balanceOf(customer)).toBe(2000);
+    await tap('Pay · €14.00');
+    await seePaid();
+    expect(await balanceOf(customer)).toBe(600);
+});
+
+test('when the pizza sells out, the sauce alone cannot be paid for, and the minimum is explained', async () => {
+    await customerInPessac(2000);
+    await checkOut('Marinara', 'Chilli oil');
+    await see('12:30');
+    await editItem('Marinara', {available: false});
+    await skipSeconds(16);
+    await see('Marinara is no longer available, and has left your cart.');
+    await see(/^The minimum order is €1.00/);
+    expect(control('Pay · €0.50')).toBeDisabled();
+});
+
+test('a lost slot is not moved silently, and the next is one tap away', async () => {
+    const customer = await customerInPessac(2000);
+    await checkOut('Margherita');
+    await see('12:30');
+    await editRestaurant({lead_time_min: 40});
+    await pay();
+    await see('That pickup time has gone. Nothing was charged.');
+    await see(/^12:30 is no longer available/);
+    expect(control(/^Pay ·/)).toBeDisabled();
+    await tap('Take 12:45');
+    await pay();
+    await seePaid();
+    expect(await ordersOf(customer)).toMatchObject([{pickup_at: '2027-01-12T12:45:00+01:00'}]);
+});
+
+test('a pause just before Pay charges nothing, and Checkout says paused', async () => {
+    const customer = await customerInPessac(2000);
+    await checkOut('Margherita');
+    await see('12:30');
+    await editRestaurant({paused: true});
+    await pay();
+    await see(/^This restaurant has paused orders/);
+    await seeNo('No pickup times left today');
+    expect(await balanceOf(customer)).toBe(2000);
+});
+
+test('a mistyped card is caught in the form; a declined one keeps the cart, and another card pays', async () => {
+    const customer = await customerInPessac();
+    await checkOut('Margherita');
+    await typeCard('4242424242424241');
+    await pay();
+    await see('Check the card number');
+    expect(network.calls).not.toContain('POST /orders');
+
+    await fill('Card number', '4000000000000002');
+    await pay();
+    await see(/^Your card was declined. Nothing was charged/);
+    await fill('Card number', '5555555555554444');
+    await pay();
+    await seePaid();
+    expect(await ordersOf(customer)).toMatchObject([{status: 'paid'}, {cancel_reason: 'declined'}]);
+});
+
+test('with the network up and the server down, the banner shows and the last menu stays readable', async () => {
+    await customerInPessac(2000);
+    await tap('Test Pizzeria');
+    await add('Margherita');
+    await skipSeconds(2);
+    await server.stop();
+
+    await launch();
+    await see(/^You are offline/);
+    await tap('Test Pizzeria');
+    await see('Marinara');
+    await tap('View cart');
+    await see('Not available offline');
+    expect(control(/^Pay ·/)).toBeDisabled();
+
+    await server.restart();
+    await skipSeconds(4);
+    await pay();
+    await seePaid();
+});
+
+test('a slow menu shows a skeleton, then times out after 15 seconds with Retry', async () => {
+    await customerInPessac();
+    network.holdReply(/\/menu$/);
+    await tap('Test Pizzeria');
+    await see('Loading');
+    await skipSeconds(16);
+    await see('The server took too long to answer.');
+    await tap('Retry');
+    await tap('Directions');
+    expect(device.linksOpened).toEqual([expect.stringContaining('44.8058,-0.6305')]);
+});
