@@ -32,16 +32,16 @@ function meanOf(points: (Point | null)[]): Point | undefined {
     return known.length ? {lat: mean('lat'), lng: mean('lng')} : undefined;
 }
 
-export function borrowCentre(town: Town, covered: Town[], centreOf: Area['centreOf']): Point {
-    const {communes} = townList();
+export function borrowCentre(town: Town, covered: Town[], centreOf: Area['centreOf']): Point | undefined {
+    const department = townList().communes.filter(other => other.department === town.department);
     const sharesPostcode = (other: Town): boolean => other.postcodes.some(code => town.postcodes.includes(code));
-    return (
-        meanOf(covered.filter(sharesPostcode).map(centreOf)) ??
-        meanOf(communes.filter(sharesPostcode).map(centreOf)) ??
-        meanOf(covered.map(centreOf)) ??
-        meanOf(communes.filter(other => other.department === town.department).map(centreOf)) ?? {lat: 0, lng: 0}
-    );
+    return [covered.filter(sharesPostcode), department.filter(sharesPostcode), covered, department]
+        .map(lenders => meanOf(lenders.map(centreOf)))
+        .find(Boolean);
 }
+
+/** For the two or three islands where no town at all has a known centre, until the operator imports one. */
+const NOWHERE: Point = {lat: 0, lng: 0};
 
 export async function readArea(db: Database): Promise<Area> {
     const townRows = await db.selectFrom('area_towns').selectAll().execute();
@@ -62,7 +62,11 @@ export async function readArea(db: Database): Promise<Area> {
     const towns = new Map(
         covered.map((town): [string, AreaTown] => [
             town.code,
-            {...town, centre: centreOf(town) ?? borrowCentre(town, covered, centreOf), borrowedCentre: !centreOf(town)},
+            {
+                ...town,
+                centre: centreOf(town) ?? borrowCentre(town, covered, centreOf) ?? NOWHERE,
+                borrowedCentre: !centreOf(town),
+            },
         ]),
     );
     const districts = districtRows.flatMap(({town_code, name, lat, lng}) => {

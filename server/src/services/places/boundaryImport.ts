@@ -1,5 +1,5 @@
 import {latitude, longitude} from '@click-collect/core/entities/place';
-import type {Position} from 'geojson';
+import type {BBox, Position} from 'geojson';
 import {z} from 'zod';
 import type {Context} from '../../utils/context';
 import {invalid} from '../../utils/refusal';
@@ -66,6 +66,13 @@ function parseFeatures(file: string, text: string): z.output<typeof features> {
     return data;
 }
 
+/** It spares most positions the test against each edge. */
+function boxAround(coordinates: Position[][][]): BBox {
+    const sorted = (axis: 0 | 1): Float64Array => Float64Array.from(coordinates.flat(2), point => point[axis]!).sort();
+    const [longitudes, latitudes] = [sorted(0), sorted(1)];
+    return [longitudes[0]!, latitudes[0]!, longitudes.at(-1)!, latitudes.at(-1)!];
+}
+
 /** Features of towns that are not covered are skipped, so that a whole department's file will do. */
 export async function importBoundaries(context: Context, file: string, text: string): Promise<string> {
     const parsed = parseFeatures(file, text);
@@ -93,7 +100,7 @@ export async function importBoundaries(context: Context, file: string, text: str
             throw refusalFor(file, problems);
         }
         for (const [code, coordinates] of boundaries) {
-            const boundary = JSON.stringify({type: 'MultiPolygon', coordinates});
+            const boundary = JSON.stringify({type: 'MultiPolygon', coordinates, bbox: boxAround(coordinates)});
             await db.updateTable('area_towns').set({boundary}).where('code', '=', code).execute();
         }
         return `Boundaries imported: ${boundaries.size}. Features skipped, as their towns are not covered: ${skipped}.`;

@@ -15,7 +15,7 @@ import {communesNamed, nameKey, ownTownCode, townWithCode} from './townLookup';
 const SAME_TOWN_KM = 10;
 
 const placeRow = z.object({
-    name: requiredText(100).refine(name => !name || foldPlaceText(name), 'A name needs a letter or a digit'),
+    name: requiredText(100).refine(name => !name || /\p{L}/u.test(name), 'A name needs a letter'),
     insee: optionalText(100).optional(),
     // A space separates "1000 1020", but is part of "SW1A 1AA".
     postcodes: optionalText(1000)

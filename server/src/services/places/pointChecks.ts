@@ -15,8 +15,8 @@ export function looksSwapped(point: Point, near: Point): boolean {
 export function misplacement(area: Area, town: Town, point: Point): string | undefined {
     const known = area.centreOf(town);
     const centre = known ?? borrowCentre(town, [], area.centreOf);
-    const km = distanceKm(point, centre);
-    if (km <= (known ? FAR_FROM_CENTRE_KM : FAR_FROM_BORROWED_CENTRE_KM)) {
+    const km = centre ? distanceKm(point, centre) : 0;
+    if (!centre || km <= (known ? FAR_FROM_CENTRE_KM : FAR_FROM_BORROWED_CENTRE_KM)) {
         return undefined;
     }
     const hint = looksSwapped(point, centre) ? '; latitude and longitude look swapped' : '';

@@ -13,6 +13,7 @@ export interface Clue extends Range {
 }
 
 const MAX_CLUE_WORDS = 6;
+const MAX_CLUES = 8;
 
 /** Of a department's number or a postcode, with or without its leading zero. */
 function departmentsOf(typed: string): string[] {
@@ -63,7 +64,7 @@ export function cluesIn(gazetteer: Gazetteer, words: Word[]): Clue[] {
             clues.push(clue);
         }
     }
-    return clues;
+    return clues.slice(-MAX_CLUES);
 }
 
 export type Fit = 'agrees' | 'neutral' | 'otherTown' | 'otherDepartment' | 'otherCountry';

@@ -1,6 +1,6 @@
-import type {Entry, Gazetteer} from './gazetteer';
+import type {Entry, Gazetteer, Shelf} from './gazetteer';
 import {Form, soundKey, spellingKey, withoutLinks} from './names';
-import {type Hit, lookUpByEdits, lookUpByPrefix, lookUpExactly} from './search';
+import {lookUpByEdits, lookUpByPrefix, lookUpExactly} from './search';
 import type {Span} from './spans';
 import {STREET_TYPES} from './vocabulary';
 import {SPELLING_COST} from './weights';
@@ -15,6 +15,9 @@ export interface Match {
 
 /** Anything shorter resembles too many names. */
 const LETTERS_FOR = {unfinishedOutside: 3, oneEdit: 4, twoEdits: 6, nameWithTwoEdits: 7, sound: 3, editedSound: 6};
+
+/** What begins this many names, as "saint" does, is taken only for covered towns and large ones. */
+const VAGUE_START = {names: 300, population: 10_000};
 
 export function exactMatches({shelves}: Gazetteer, {words, literal}: Span): Match[] {
     const significant = withoutLinks(words);
@@ -36,23 +39,31 @@ function misspelt(entry: Entry, form: Form, cost: number): Match {
     return {entry, form, cost: cost + (form >= Form.former ? SPELLING_COST.ofPartialName : 0)};
 }
 
+function unfinishedMatches({entries, names}: Shelf, spelling: string): Match[] {
+    const begun = lookUpByPrefix(names.bySpelling, spelling);
+    const isVague = begun.length > VAGUE_START.names;
+    const isLikely = ({covered, town}: Entry): boolean =>
+        covered ||
+        (spelling.length >= LETTERS_FOR.unfinishedOutside && (!isVague || town.population >= VAGUE_START.population));
+    return begun
+        .filter(({place, form}) => form <= Form.loose && isLikely(entries[place]!))
+        .map(({place, form}) => ({entry: entries[place]!, form, cost: SPELLING_COST.unfinished}));
+}
+
 /** Names that are unfinished, spelt by ear or one edit away. */
 export function closeMatches({shelves}: Gazetteer, {words, attached}: Span): Match[] {
     const [spelling, sound] = [spellingKey(words), soundKey(words)];
-    return shelves.flatMap(({entries, names}) => {
+    return shelves.flatMap(shelf => {
+        const {entries, names} = shelf;
         const heard = sound.length >= LETTERS_FOR.sound ? lookUpExactly(names.bySound, sound) : [];
         const edited = spelling.length >= LETTERS_FOR.oneEdit ? lookUpByEdits(names.bySpelling, spelling, 1) : [];
-        const begun = attached ? [] : lookUpByPrefix(names.bySpelling, spelling);
-        const mayBeUnfinished = ({place, form}: Hit): boolean =>
-            form <= Form.loose && (entries[place]!.covered || spelling.length >= LETTERS_FOR.unfinishedOutside);
-        const editCost = (place: number): number =>
-            heard.some(hit => hit.place === place) ? SPELLING_COST.slip : SPELLING_COST.edit;
+        const heardPlaces = new Set(heard.map(({place}) => place));
         return [
             ...heard.map(({place, form}) => misspelt(entries[place]!, form, SPELLING_COST.byEar)),
-            ...edited.map(({place, form}) => misspelt(entries[place]!, form, editCost(place))),
-            ...begun
-                .filter(mayBeUnfinished)
-                .map(({place, form}) => misspelt(entries[place]!, form, SPELLING_COST.unfinished)),
+            ...edited.map(({place, form}) =>
+                misspelt(entries[place]!, form, heardPlaces.has(place) ? SPELLING_COST.slip : SPELLING_COST.edit),
+            ),
+            ...(attached ? [] : unfinishedMatches(shelf, spelling)),
         ];
     });
 }

@@ -32,8 +32,6 @@ export interface Reading {
     score: number;
 }
 
-/** Bounds the work that a long text can cause. */
-const MAX_INEXACT_SPANS = 16;
 const LETTERS_FOR_SURE_IF_INEXACT = 4;
 
 const LOOSEST_FORM: Record<Span['setting'], Form> = {
@@ -43,9 +41,10 @@ const LOOSEST_FORM: Record<Span['setting'], Form> = {
     streetLike: Form.withTown,
 };
 
+/** `maxSpans` bounds the work that a long text can cause. */
 const INEXACT_PASSES = [
-    {find: closeMatches, leastCost: SPELLING_COST.slip},
-    {find: distantMatches, leastCost: 2 * SPELLING_COST.edit},
+    {find: closeMatches, leastCost: SPELLING_COST.slip, maxSpans: 16},
+    {find: distantMatches, leastCost: 2 * SPELLING_COST.edit, maxSpans: 7},
 ];
 
 function believedReadings(span: Span, matches: Match[]): Reading[] {
@@ -84,9 +83,9 @@ export function readingsIn(gazetteer: Gazetteer, text: string): Reading[] {
         ...clues.flatMap(clue => postcodeReadings(words, clues, clue)),
         ...spans.flatMap(span => believedReadings(span, exactMatches(gazetteer, span))),
     ];
-    const likeliest = spans.filter(({literal}) => !literal).slice(0, MAX_INEXACT_SPANS);
-    for (const {find, leastCost} of INEXACT_PASSES) {
-        for (const span of likeliest) {
+    const likeliest = spans.filter(({literal}) => !literal);
+    for (const {find, leastCost, maxSpans} of INEXACT_PASSES) {
+        for (const span of likeliest.slice(0, maxSpans)) {
             const bestPossible = span.cost + leastCost - PROMINENCE.covered;
             if (readings.every(({score}) => bestPossible - score < SURE_LEAD.overLikelierPlace)) {
                 readings = readings.concat(believedReadings(span, find(gazetteer, span)));

@@ -57,9 +57,9 @@ export function lookUpByEdits(table: KeyTable, typed: string, maxEdits: number):
     const hits: Hit[] = [];
     const width = typed.length + 1;
     const matrix = new Uint8Array(width * (width + maxEdits + 1)).fill(maxEdits + 1);
-    for (let column = 0; column <= Math.min(maxEdits, typed.length); column++) {
-        matrix[column] = column;
-        matrix[column * width] = column;
+    for (let edits = 0; edits <= maxEdits; edits++) {
+        matrix[Math.min(edits, typed.length)] = Math.min(edits, typed.length);
+        matrix[edits * width] = edits;
     }
 
     /** Fills the cells near the diagonal for the first `depth` letters of `key`, and gives their minimum. */
@@ -89,13 +89,6 @@ export function lookUpByEdits(table: KeyTable, typed: string, maxEdits: number):
         return least;
     }
 
-    /** With no edit to spare, the next letter must be one of the typed ones near the diagonal. */
-    function lettersAfter(depth: number): number[] {
-        const near = typed.slice(Math.max(0, depth - maxEdits), depth + maxEdits + 1);
-        return [...new Set(near)].map(letter => letter.charCodeAt(0));
-    }
-    const nextLetters = Array.from({length: width + maxEdits}, (_, depth) => lettersAfter(depth));
-
     function descend(from: number, to: number, depth: number): number {
         const letter = keys[from]!.charCodeAt(depth);
         const end = firstFrom(keys, from + 1, to, depth, letter + 1);
@@ -119,9 +112,12 @@ export function lookUpByEdits(table: KeyTable, typed: string, maxEdits: number):
             }
             return;
         }
-        for (const letter of nextLetters[depth]!) {
-            const start = firstFrom(keys, from, to, depth, letter);
-            if (start < to && keys[start]!.charCodeAt(depth) === letter) {
+        // With no edit to spare, the next letter must be one of the typed ones near the diagonal.
+        const first = Math.max(0, depth - maxEdits);
+        for (let column = first; column <= depth + maxEdits && column < typed.length; column++) {
+            const isFresh = typed.indexOf(typed[column]!, first) === column;
+            const start = isFresh ? firstFrom(keys, from, to, depth, typed.charCodeAt(column)) : to;
+            if (start < to && keys[start]!.charCodeAt(depth) === typed.charCodeAt(column)) {
                 descend(start, to, depth);
             }
         }

@@ -21,6 +21,9 @@ export function overlap(a: Range, b: Range): boolean {
     return a.start < b.end && b.start < a.end;
 }
 
+/** More than any address of 200 characters has. It bounds the work that a text can cause. */
+const MAX_WORDS = 48;
+
 const BREAK = /[,;:()[\]|\n]|\s[-–—/]/;
 
 function kindOf(text: string, before: Word | undefined): Word['kind'] {
@@ -63,12 +66,11 @@ function streetAfter(words: Word[]): Word['street'] {
 }
 
 export function wordsOf(text: string): Word[] {
+    const typed = text.split(BREAK).flatMap(part => split(part).map((word, at) => ({word, opensPart: at === 0})));
     const words: Word[] = [];
-    for (const part of text.split(BREAK)) {
-        split(part).forEach((word, at) => {
-            const kind = kindOf(word, at ? words.at(-1) : undefined);
-            words.push({text: word, kind, opensPart: at === 0, street: at ? streetAfter(words) : null});
-        });
+    for (const {word, opensPart} of typed.slice(-MAX_WORDS)) {
+        const before = opensPart ? undefined : words.at(-1);
+        words.push({text: word, kind: kindOf(word, before), opensPart, street: before ? streetAfter(words) : null});
     }
     return words;
 }
