@@ -1,5 +1,9 @@
-import type {Menu} from '@click-collect/core/entities/menu';
-import {restaurant as restaurantEntity, type RestaurantChange} from '@click-collect/core/entities/restaurant';
+import {type Menu, menu as menuEntity} from '@click-collect/core/entities/menu';
+import {
+    type OpeningRange,
+    restaurant as restaurantEntity,
+    type RestaurantChange,
+} from '@click-collect/core/entities/restaurant';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {api} from '../utils/http';
 import {queryClient} from '../utils/queryClient';
@@ -33,4 +37,10 @@ export async function editOwnMenu<Reply>(
 export function changeRestaurant(body: RestaurantChange): Promise<void> {
     const request = api(`PATCH /restaurants/${ownRestaurantId()}`, restaurantEntity, {body});
     return editOwnMenu(request, (_, restaurant) => ({restaurant}));
+}
+
+/** The server takes a whole week, so the other days are read afresh: a colleague may have changed them. */
+export async function changeDayHours(weekday: number, ranges: OpeningRange[]): Promise<void> {
+    const {hours} = (await api(`GET /restaurants/${ownRestaurantId()}/menu`, menuEntity)).restaurant;
+    await changeRestaurant({hours: [...hours.filter(range => range.weekday !== weekday), ...ranges]});
 }

@@ -8,10 +8,11 @@ import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {changeItem} from '../../../services/menuEditing';
 import {orderName} from '../../../services/orderSteps';
+import {STATUS_NAMES, STATUS_TONES} from '../../../services/orderWording';
 import {size, space} from '../../../styles/theme';
 import {choose, showFailure, showToast} from '../../../utils/navigation/overlays';
 import {KitchenLines} from '../KitchenLines';
-import {statusName, timing} from './labels';
+import {timing} from './labels';
 import {StepButtons} from './StepButtons';
 
 async function markSoldOut({lines}: Order): Promise<void> {
@@ -43,7 +44,7 @@ export function OrderCard({order, now, position, showsStatus}: Props): ReactElem
                 <View style={styles.facts}>
                     <Text variant="title">{formatTime(order.pickup_at)}</Text>
                     <Badge {...timing(order, now)} />
-                    {showsStatus && <Badge title={statusName(status)} tone={status === 'ready' ? 'success' : 'info'} />}
+                    {showsStatus && <Badge title={STATUS_NAMES[status]} tone={STATUS_TONES[status]} />}
                     <Text variant="strong" color="muted" numberOfLines={2} style={styles.name}>
                         {orderName(order)}
                     </Text>

@@ -1,10 +1,6 @@
-import type {Order, OrderStatus} from '@click-collect/core/entities/order';
+import type {Order} from '@click-collect/core/entities/order';
 import {MINUTE} from '@click-collect/core/rules/durations';
 import type {Tone} from '../../../styles/tones';
-
-export function statusName(status: OrderStatus): string {
-    return status.charAt(0).toUpperCase() + status.slice(1);
-}
 
 /** "5 min", "1 h 20 min" */
 export function formatSpan(ms: number): string {

@@ -7,8 +7,8 @@ import {EmptyBox} from '../../../components/EmptyBox';
 import {Notice} from '../../../components/Notice';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {usePullToRefresh} from '../../../components/usePullToRefresh';
+import {STATUS_NAMES} from '../../../services/orderWording';
 import {space} from '../../../styles/theme';
-import {statusName} from './labels';
 import {OrderCard} from './OrderCard';
 
 interface Props {
@@ -47,7 +47,7 @@ export function Columns({orders, ...rest}: Props): ReactElement {
                 const column = orders.filter(order => order.status === status);
                 return (
                     <View key={status} style={styles.column}>
-                        <SectionHeader title={`${statusName(status)} (${column.length})`} />
+                        <SectionHeader title={`${STATUS_NAMES[status]} (${column.length})`} />
                         <Cards orders={column} {...rest} />
                     </View>
                 );

@@ -1,0 +1,55 @@
+import type {ReactElement, ReactNode} from 'react';
+import type {FieldValues, UseFormReturn} from 'react-hook-form';
+import {Block} from '../../components/Block';
+import {Button} from '../../components/Button';
+import {FormScreen} from '../../components/FormScreen';
+import {SubmitButton} from '../../components/SubmitButton';
+import {useSubmit} from '../../components/useSubmit';
+import {dismissModal} from '../../utils/navigation/commands';
+import {useCancelButton} from '../../utils/navigation/hooks';
+import {confirm, showFailure} from '../../utils/navigation/overlays';
+
+interface Removal {
+    title: string;
+    consequence: string;
+    remove(): Promise<void>;
+}
+
+interface Props<Typed extends FieldValues, Parsed> {
+    componentId: string;
+    form: UseFormReturn<Typed, unknown, Parsed>;
+    save(values: Parsed): Promise<void>;
+    /** For what exists already. */
+    removal?: Removal;
+    children: ReactNode;
+}
+
+/** A form that closes once it is saved, and otherwise keeps what was typed. */
+export function EditModal<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>): ReactElement {
+    const {componentId, form, save, removal, children} = props;
+    const close = (): void => dismissModal(componentId);
+    const submission = useSubmit(form, values => save(values).then(close));
+    useCancelButton(componentId, form.formState.isDirty);
+
+    async function askToRemove({title, consequence, remove}: Removal): Promise<void> {
+        if (await confirm({title: `${title}?`, message: consequence}, {label: 'Delete', destructive: true})) {
+            await remove().then(close, showFailure);
+        }
+    }
+
+    return (
+        <FormScreen
+            footer={
+                <Block>
+                    <SubmitButton title="Save" {...submission} />
+                </Block>
+            }>
+            {children}
+            {removal && (
+                <Block plain>
+                    <Button title={removal.title} kind="clear" destructive onPress={() => askToRemove(removal)} />
+                </Block>
+            )}
+        </FormScreen>
+    );
+}

@@ -1,0 +1,32 @@
+import type {OpeningRange} from '@click-collect/core/entities/restaurant';
+import type {ReactElement} from 'react';
+import {Row} from '../../../components/Row';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {TimePicker} from './TimePicker';
+
+function closingNote({open, close}: OpeningRange): string | undefined {
+    if (close <= open) {
+        return close === open ? 'After 24 hours' : 'The next day';
+    }
+}
+
+interface Props {
+    name: string;
+    range: OpeningRange;
+    onChange(range: OpeningRange): void;
+    onRemove(): void;
+}
+
+export function RangeFields({name, range, onChange, onRemove}: Props): ReactElement {
+    const picker = (end: 'open' | 'close'): ReactElement => (
+        <TimePicker label={`${name} ${end}s`} time={range[end]} onChange={time => onChange({...range, [end]: time})} />
+    );
+    return (
+        <>
+            <SectionHeader title={name} />
+            <Row title="Opens" trailing={picker('open')} />
+            <Row title="Closes" subtitle={closingNote(range)} trailing={picker('close')} />
+            <Row title={`Remove ${name.toLowerCase()}`} color="error" trailing={null} onPress={onRemove} />
+        </>
+    );
+}

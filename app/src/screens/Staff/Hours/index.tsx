@@ -1,0 +1,49 @@
+import {Controller, useFieldArray, useForm} from 'react-hook-form';
+import {Block} from '../../../components/Block';
+import {Button} from '../../../components/Button';
+import {EmptyBox} from '../../../components/EmptyBox';
+import {WEEK} from '../../../services/hours';
+import {changeDayHours, useOwnMenu} from '../../../services/ownRestaurant';
+import {titled} from '../../../utils/navigation/commands';
+import type {ScreenComponent} from '../../../utils/navigation/screenProps';
+import {EditModal} from '../EditModal';
+import {RangeFields} from './RangeFields';
+
+const LUNCH = {open: '11:30', close: '14:30'};
+const DINNER = {open: '18:30', close: '22:30'};
+
+export const Hours: ScreenComponent<'Staff/Hours'> = ({componentId, weekday}) => {
+    const hours = useOwnMenu().data?.restaurant.hours ?? [];
+    const form = useForm({defaultValues: {ranges: hours.filter(range => range.weekday === weekday)}});
+    const {fields, append, remove} = useFieldArray({control: form.control, name: 'ranges'});
+    return (
+        <EditModal componentId={componentId} form={form} save={({ranges}) => changeDayHours(weekday, ranges)}>
+            {fields.length === 0 && <EmptyBox icon="door-closed" title="Closed all day" />}
+            {fields.map(({id}, index) => (
+                <Controller
+                    key={id}
+                    control={form.control}
+                    name={`ranges.${index}`}
+                    render={({field: {value, onChange}}) => (
+                        <RangeFields
+                            name={`Range ${index + 1}`}
+                            range={value}
+                            onChange={onChange}
+                            onRemove={() => remove(index)}
+                        />
+                    )}
+                />
+            ))}
+            <Block plain>
+                <Button
+                    title="Add a range"
+                    kind="outline"
+                    icon="plus"
+                    onPress={() => append({weekday, ...(fields.length === 0 ? LUNCH : DINNER)})}
+                />
+            </Block>
+        </EditModal>
+    );
+};
+
+Hours.options = ({weekday}) => titled(WEEK.find(day => day.weekday === weekday)!.name);

@@ -1,0 +1,75 @@
+import type {MenuCategory, MenuItem} from '@click-collect/core/entities/menu';
+import {formatEuros} from '@click-collect/core/rules/money';
+import {makeStyles} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from '../../../components/Badge';
+import {IconButton} from '../../../components/IconButton';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {changeItem} from '../../../services/menuEditing';
+import {size, space} from '../../../styles/theme';
+import {showModal} from '../../../utils/navigation/commands';
+import {Toggle} from '../Toggle';
+
+export function CategoryRow({category}: {category: MenuCategory}): ReactElement {
+    const styles = useStyles();
+    return (
+        <View style={styles.category}>
+            <View style={styles.wide}>
+                <SectionHeader title={category.name} />
+            </View>
+            <IconButton
+                icon="pen"
+                label={`Edit ${category.name}`}
+                onPress={() => showModal('Staff/CategoryForm', {category})}
+            />
+            <IconButton
+                icon="plus"
+                label={`Add an item to ${category.name}`}
+                onPress={() => showModal('Staff/ItemForm', {categoryId: category.id})}
+            />
+        </View>
+    );
+}
+
+/** Not a `Row`, whose switch would be one control inside another. */
+export function ItemRow({item}: {item: MenuItem}): ReactElement {
+    const styles = useStyles();
+    return (
+        <View style={styles.item}>
+            <Touchable
+                onPress={() => showModal('Staff/ItemForm', {categoryId: item.category_id, item})}
+                style={[styles.wide, styles.words]}>
+                <Text>{item.name}</Text>
+                <Text variant="detail" color="muted">
+                    {formatEuros(item.price_cents)}
+                </Text>
+            </Touchable>
+            {!item.available && <Badge title="Sold out" tone="warning" />}
+            <Toggle
+                // The list reuses rows, and a change on its way belongs to one item.
+                key={item.id}
+                label={`${item.name} available`}
+                value={item.available}
+                save={available => changeItem(item.id, {available})}
+            />
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+    category: {flexDirection: 'row', alignItems: 'flex-end', paddingTop: space.sm, paddingRight: space.sm},
+    item: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        paddingRight: space.lg,
+        borderBottomWidth: StyleSheet.hairlineWidth,
+        borderColor: colors.divider,
+        backgroundColor: colors.background,
+    },
+    wide: {flex: 1},
+    words: {minHeight: size.row, gap: 2, paddingVertical: space.sm, paddingLeft: space.lg},
+}));
