@@ -1,4 +1,4 @@
-import {expect, expectAccessible, onScreen, test} from './support';
+import {expect, expectAccessible, onScreen, signIn, test} from './support';
 
 test('a visitor opens the demo, and is told for as long as the network is down', async ({page, context}) => {
     const banner = onScreen(page).getByText('You are offline');
@@ -9,4 +9,27 @@ test('a visitor opens the demo, and is told for as long as the network is down',
     await expectAccessible(page);
     await context.setOffline(false);
     await expect(banner).toBeHidden();
+});
+
+test("the browser's Back button closes a sheet, then a screen, and a reload keeps the sign-in", async ({
+    page,
+    people,
+}) => {
+    const button = (name: string | RegExp) => page.getByRole('button', {name});
+    await signIn(page, await people.signUp());
+    await button('Choose a town instead').click();
+    await button(/^Pessac/).click();
+    await button('Map').click();
+    await button('Pizzeria Luna').click();
+    await expectAccessible(page);
+    await button(/^Pizzeria Luna .+/).click();
+    await button(/^Margherita/).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+
+    await page.goBack();
+    await expect(button('Add to favourites')).toBeVisible();
+    await page.goBack();
+    await expect(page.getByRole('group', {name: 'Map'})).toBeVisible();
+    await page.reload();
+    await expect(page.getByRole('tab', {name: 'Nearby'})).toHaveAttribute('aria-selected', 'true');
 });

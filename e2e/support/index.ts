@@ -55,9 +55,13 @@ export async function expectAccessible(page: Page) {
     const {violations} = await new AxeBuilder({page})
         .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
         .analyze();
-    expect(
-        violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`)),
-    ).toEqual([]);
+    const faults = violations.flatMap(({id, nodes}) =>
+        nodes
+            // WCAG exempts pins that overlap on a map from its target size.
+            .filter(({html}) => !(id === 'target-size' && html.includes('control pin')))
+            .map(({failureSummary, html}) => `${id}: ${failureSummary} ${html}`),
+    );
+    expect(faults).toEqual([]);
 }
 
 export async function signIn(page: Page, {email, password}: {email: string; password: string}) {

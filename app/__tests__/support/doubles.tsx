@@ -25,8 +25,6 @@ function answerPosition(onSuccess, onError) {
 
 const geolocation = {
     setRNConfiguration() {},
-    requestAuthorization: (onGranted, onError) =>
-        device.position === 'denied' ? answerPosition(onGranted, onError) : setImmediate(onGranted),
     getCurrentPosition(onSuccess, onError) {
         device.positionRequests++;
         answerPosition(onSuccess, onError);
@@ -37,15 +35,13 @@ const storage = {
     getItem: async key => device.storage.get(key) ?? null,
     setItem: async (key, value) => void device.storage.set(key, value),
     removeItem: async key => void device.storage.delete(key),
-    removeMany: async keys => keys.forEach(key => device.storage.delete(key)),
     getAllKeys: async () => [...device.storage.keys()],
 };
 
 const keychain = {
-    ACCESSIBLE: {},
-    setGenericPassword: async (username, password, at) => device.keychain.set(at?.service, {username, password}),
-    getGenericPassword: async at => device.keychain.get(at?.service) ?? false,
-    resetGenericPassword: async at => device.keychain.delete(at?.service),
+    setGenericPassword: async (username, password) => device.keychain.set('entry', {username, password}),
+    getGenericPassword: async () => device.keychain.get('entry') ?? false,
+    resetGenericPassword: async () => device.keychain.delete('entry'),
 };
 
 class Sound {
@@ -70,13 +66,8 @@ class Sound {
         }
         return this;
     }
-    stop(onStop?) {
-        device.ringing.delete(this.name);
-        onStop?.();
-        return this;
-    }
     release() {
-        return this.stop();
+        device.ringing.delete(this.name);
     }
 }
 
@@ -111,20 +102,18 @@ function useKeepAwake() {
 
 function maps() {
     const {Pressable, View} = require('react-native');
-    const Marker = ({title, onPress, onCalloutPress = onPress}) => (
-        <Pressable role="button" aria-label={title} onPress={onCalloutPress} />
-    );
+    const Marker = ({title, onCalloutPress}) => <Pressable role="button" aria-label={title} onPress={onCalloutPress} />;
     return esModule(View, {Marker, PROVIDER_GOOGLE: 'google'});
 }
 
 /** A field that takes a time: `fill('Opens', '11:30')`. */
 function timePicker() {
     const {TextInput} = require('react-native');
-    return esModule(({value, onValueChange, onChange = onValueChange, accessibilityLabel = 'Time'}) => (
+    return esModule(({value, onValueChange, accessibilityLabel}) => (
         <TextInput
             accessibilityLabel={accessibilityLabel}
             value={value.toTimeString().slice(0, 5)}
-            onChangeText={time => onChange({type: 'set'}, new Date(new Date(value).setHours(...time.split(':'))))}
+            onChangeText={time => onValueChange({}, new Date(new Date(value).setHours(...time.split(':'))))}
         />
     ));
 }
@@ -141,7 +130,7 @@ function listMeasures() {
 }
 
 const DOUBLES = {
-    '@react-native-async-storage/async-storage': () => esModule(storage, {createAsyncStorage: () => storage}),
+    '@react-native-async-storage/async-storage': () => esModule(storage),
     '@react-native-community/datetimepicker': timePicker,
     '@react-native-community/geolocation': () => esModule(geolocation),
     '@sayem314/react-native-keep-awake': () => ({useKeepAwake}),

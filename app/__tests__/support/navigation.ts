@@ -14,14 +14,7 @@ export function mockNavigation() {
     const store = layouts();
 
     // These give no promise, or tell no screen that it has come back into view.
-    for (const name of [
-        'popTo',
-        'popToRoot',
-        'dismissAllModals',
-        'showOverlay',
-        'dismissOverlay',
-        'dismissAllOverlays',
-    ]) {
+    for (const name of ['popToRoot', 'dismissAllModals', 'showOverlay', 'dismissOverlay', 'dismissAllOverlays']) {
         const command = Navigation[name].bind(Navigation);
         Navigation[name] = async (...args: unknown[]) => {
             const before = store.getVisibleLayout();

@@ -9,13 +9,12 @@ export default function DateTimePicker(props: ComponentProps<typeof Picker>) {
         const [hours, minutes] = time.split(':').map(Number);
         const nativeEvent = {timestamp: date.setHours(hours!, minutes), utcOffset: -date.getTimezoneOffset()};
         props.onValueChange?.({nativeEvent}, date);
-        props.onChange?.({type: 'set', nativeEvent}, date);
     }
     return (
         <input
             type="time"
             className="time-picker"
-            aria-label={props.accessibilityLabel ?? props['aria-label'] ?? 'Time'}
+            aria-label={props.accessibilityLabel}
             defaultValue={props.value.toTimeString().slice(0, 5)}
             onChange={({target}) => target.value && report(target.value)}
         />

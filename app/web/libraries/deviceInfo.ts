@@ -1,3 +1,1 @@
 export const getVersion = (): string => import.meta.env.VERSION;
-
-export default {getVersion};

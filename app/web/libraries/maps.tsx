@@ -32,12 +32,11 @@ export default function MapView({style, children}: MapViewProps) {
     );
 }
 
-export function Marker({coordinate, title, description, pinColor, onPress, onCalloutPress}: MapMarkerProps) {
+export function Marker({coordinate, title, description, pinColor = '#D93025', onCalloutPress}: MapMarkerProps) {
     const points = use(Points);
     const [open, setOpen] = useState(false);
     const across = `${share(coordinate, points, 'longitude') * 100}%`;
     const position = {left: across, bottom: `${share(coordinate, points, 'latitude') * 100}%`};
-    const event = {nativeEvent: {coordinate}} as never;
     return (
         <div
             className="marker"
@@ -51,7 +50,6 @@ export function Marker({coordinate, title, description, pinColor, onPress, onCal
                 onClick={({currentTarget}) => {
                     currentTarget.focus();
                     setOpen(true);
-                    onPress?.(event);
                 }}
             />
             {open && (
@@ -59,7 +57,7 @@ export function Marker({coordinate, title, description, pinColor, onPress, onCal
                     className="control callout"
                     style={{left: across, translate: `-${across}`}}
                     onMouseDown={press => press.preventDefault()}
-                    onClick={() => onCalloutPress?.(event)}>
+                    onClick={() => onCalloutPress?.({} as never)}>
                     <strong>{title}</strong> {description}
                 </button>
             )}

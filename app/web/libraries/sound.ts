@@ -23,16 +23,9 @@ export default class Sound {
         return this;
     }
 
-    stop(onStop?: () => void) {
+    release() {
         removeEventListener('click', this.start, true);
         this.audio.pause();
-        this.audio.currentTime = 0;
-        onStop?.();
-        return this;
-    }
-
-    release() {
-        return this.stop();
     }
 
     /** A page that has not been tapped yet may not play, so it tries again at the next tap. */

@@ -1,7 +1,7 @@
 import type {ImageResource, Options, OptionsTopBarButton} from 'react-native-navigation';
 import {useColour} from './colours';
 import {commands} from './commands';
-import {type Layer, merged, notify, stackOf, tabOf, useNavigation} from './state';
+import {type Layer, merged, pressButton, stackOf, tabOf, useNavigation} from './state';
 
 /** The image is a mask, so that it takes the colour of its button. */
 const Icon = ({source}: {source: ImageResource | undefined}) => (
@@ -17,8 +17,6 @@ interface TopBarProps {
 export function TopBar({componentId, options = {}, canGoBack}: TopBarProps) {
     const colour = useColour();
     const {title, background, backButton = {}, leftButtons = [], rightButtons = []} = options;
-    const press = (buttonId: string) =>
-        notify(componentId, listener => listener.navigationButtonPressed?.({componentId, buttonId}));
     const buttons = (list: OptionsTopBarButton[], color: OptionsTopBarButton['color']) =>
         list.map(button => (
             <button
@@ -27,21 +25,19 @@ export function TopBar({componentId, options = {}, canGoBack}: TopBarProps) {
                 aria-label={button.accessibilityLabel}
                 disabled={button.enabled === false}
                 style={{color: colour(button.color ?? color)}}
-                onClick={() => press(button.id)}>
+                onClick={() => pressButton(componentId, button.id)}>
                 {button.icon ? <Icon source={button.icon} /> : button.text}
             </button>
         ));
     return (
         <header className="top-bar" style={{background: colour(background?.color)}}>
             <div>
-                {canGoBack && backButton.visible !== false && leftButtons.length === 0 && (
+                {canGoBack && (
                     <button
                         className="control back"
                         aria-label="Back"
                         style={{color: colour(backButton.color)}}
-                        onClick={() =>
-                            backButton.popStackOnPress === false ? press('RNN.back') : commands.pop(componentId)
-                        }
+                        onClick={() => commands.pop(componentId)}
                     />
                 )}
                 {buttons(leftButtons, options.leftButtonColor)}

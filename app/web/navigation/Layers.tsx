@@ -1,7 +1,7 @@
 import {memo, useEffect, useRef} from 'react';
 import {TabBar, TopBar} from './Bars';
 import {useColour} from './colours';
-import {type Layer, merged, notify, optionsOf, type Screen, stackOf, topOf, useNavigation} from './state';
+import {type Layer, notify, optionsOf, type Screen, stackOf, topOf, useNavigation} from './state';
 
 const Content = memo(({screen: {Component, props, id}}: {screen: Screen}) => <Component {...props} componentId={id} />);
 
@@ -62,7 +62,6 @@ function LayerView({layer, above}: {layer: Layer; above: Layer[]}) {
     const shown = above.every(of => of.kind === 'overlay' || front(of).modalPresentationStyle === 'overCurrentContext');
     const active = above.every(letsTapsThrough);
     const top = topOf(state, layer);
-    const {bottomTabs} = merged(front(layer), state.options[layer.id]);
     const screens = state.screens.filter(screen => layer.stackIds.includes(screen.stackId));
     return (
         <div className={`layer ${layer.kind} ${letsTapsThrough(layer) ? 'see-through' : ''}`}>
@@ -77,9 +76,9 @@ function LayerView({layer, above}: {layer: Layer; above: Layer[]}) {
                     />
                 ))}
             </div>
-            {layer.stackIds.length > 1 && bottomTabs?.visible !== false && (
+            {layer.stackIds.length > 1 && (
                 <div inert={!active} aria-hidden={!active} style={{visibility: shown ? undefined : 'hidden'}}>
-                    <TabBar layer={layer} options={bottomTabs} />
+                    <TabBar layer={layer} options={front(layer).bottomTabs} />
                 </div>
             )}
         </div>

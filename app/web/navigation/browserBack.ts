@@ -1,5 +1,5 @@
 import {commands} from './commands';
-import {notify, optionsOf, stackOf, type State, topOf, useNavigation} from './state';
+import {optionsOf, pressButton, stackOf, type State, topOf, useNavigation} from './state';
 
 const SPARE_ENTRY = 'back';
 
@@ -10,17 +10,13 @@ function backAction(state: State): (() => unknown) | undefined {
         return undefined;
     }
     const screen = topOf(state, layer);
-    const componentId = screen.id;
-    const {popStackOnPress = true, dismissModalOnPress = true} = optionsOf(state, screen).hardwareBackButton ?? {};
-    const askScreen = () =>
-        notify(componentId, each => each.navigationButtonPressed?.({componentId, buttonId: 'RNN.hardwareBackButton'}));
     if (stackOf(state, screen.stackId).length > 1) {
-        return popStackOnPress ? () => commands.pop(componentId) : askScreen;
+        return () => commands.pop(screen.id);
     }
-    if (layer.kind === 'modal') {
-        return dismissModalOnPress ? () => commands.dismissModal(componentId) : askScreen;
+    if (optionsOf(state, screen).hardwareBackButton?.dismissModalOnPress === false) {
+        return () => pressButton(screen.id, 'RNN.hardwareBackButton');
     }
-    return undefined;
+    return layer.kind === 'modal' ? () => commands.dismissModal(screen.id) : undefined;
 }
 
 function keepSpareEntry() {

@@ -25,10 +25,6 @@ export const commands = {
     push: async (id: string, layout: Layout) => addScreen(layout, find(id).stackId),
     pop: async (id: string) => removing(id, [], find(id).stack.slice(1).slice(-1)),
     popToRoot: async (id: string) => removing(id, [], find(id).stack.slice(1)),
-    async popTo(id: string) {
-        const {stack} = find(id);
-        return removing(id, [], stack.slice(stack.findIndex(screen => screen.id === id) + 1));
-    },
     showModal: async (layout: Layout) => addLayer('modal', layout),
     dismissModal: async (id: string) => removing(id, [find(id, 'modal').layer]),
     dismissAllModals: () => removing('', layersOf('modal')),

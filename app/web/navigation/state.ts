@@ -35,6 +35,10 @@ export function notify(componentId: string, tell: (listener: NavigationComponent
     [...listeners].filter(entry => entry.componentId === componentId).forEach(entry => tell(entry.listener));
 }
 
+export function pressButton(componentId: string, buttonId: string): void {
+    notify(componentId, listener => listener.navigationButtonPressed?.({componentId, buttonId}));
+}
+
 const isRecord = (value: unknown): value is Record<string, unknown> => value?.constructor === Object;
 
 /** Later options win. Objects are merged and lists of buttons replaced, as on a phone. */
