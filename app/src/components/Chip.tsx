@@ -32,6 +32,7 @@ export function Chip({title, note, checked, ...rest}: Props): ReactElement {
 
 const useStyles = makeStyles(({colors}) => ({
     chip: {
+        minWidth: 80,
         paddingHorizontal: space.lg,
         paddingVertical: space.xs,
         borderRadius: size.radius,

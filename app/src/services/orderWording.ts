@@ -26,7 +26,7 @@ export const STATUS_TONES: Record<OrderStatus, Tone> = {
     cancelled: 'neutral',
 };
 
-export const CANCEL_REASONS: Record<CancelReason, string> = {
+const CANCEL_REASONS: Record<CancelReason, string> = {
     declined: 'Your card was declined. Nothing was charged.',
     unpaid: 'Your bank did not confirm the payment in time. Anything it takes later is refunded.',
     customer: 'You cancelled this order.',
@@ -40,7 +40,7 @@ export function explainStatus({status, cancel_reason, pickup_at}: Order): string
     const pickup = `Pickup at ${formatTime(pickup_at)}.`;
     return {
         pending_payment: 'Your bank has not answered yet. The restaurant gets the order once it does.',
-        paid: `Waiting for the restaurant to accept. ${pickup}`,
+        paid: `Sent to the restaurant. ${pickup}`,
         accepted: `The restaurant has your order. ${pickup}`,
         preparing: `Your meal is being made. ${pickup}`,
         ready: 'Skip the line: show your code at the pickup point.',

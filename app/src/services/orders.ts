@@ -99,7 +99,8 @@ export function useClosedOrders(): UseInfiniteQueryResult<Order[]> {
         queryFn: ({pageParam}) => fetchPage({state: 'closed', cursor: pageParam, limit: 20}),
         initialPageParam: undefined as string | undefined,
         getNextPageParam: page => page.next_cursor,
-        select: ({pages}) => pages.flatMap(page => page.orders),
+        // A declined card was dealt with at Checkout, and is no order to its customer.
+        select: ({pages}) => pages.flatMap(page => page.orders).filter(order => order.cancel_reason !== 'declined'),
     });
 }
 

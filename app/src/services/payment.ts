@@ -1,6 +1,7 @@
 import {type Order, order as orderEntity, type OrderRequest} from '@click-collect/core/entities/order';
 import {SECOND} from '@click-collect/core/rules/durations';
 import {PAYMENT_EXPIRY_MS} from '@click-collect/core/rules/orderStates';
+import {wasPaid} from '@click-collect/core/rules/wasPaid';
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {v4 as uuid} from 'uuid';
@@ -45,18 +46,18 @@ async function settle(attempt: Attempt, found: Order): Promise<void> {
         void (attempt.state !== 'pending' && refreshOrders());
         return paymentStore.save({attempt: {...attempt, state: 'pending'}});
     }
-    const wasPaid = order.cancel_reason !== 'declined' && order.cancel_reason !== 'unpaid';
+    const isPaid = wasPaid(order);
     usePaymentProgress.setState({isBusy: true});
     try {
         const lastPaidWith = order.card?.last4 ?? 'wallet';
         await Promise.all([
-            wasPaid && removePaidLines(order),
-            paymentStore.save({attempt: null, ...(wasPaid && {lastPaidWith})}),
+            isPaid && removePaidLines(order),
+            paymentStore.save({attempt: null, ...(isPaid && {lastPaidWith})}),
         ]);
         void Promise.all([refreshOrders(), refreshWallet(), refreshCards()]);
         if (!usePaymentProgress.getState().isCheckoutOpen) {
             announce(order);
-        } else if (wasPaid) {
+        } else if (isPaid) {
             await showTracking(order.id);
         } else {
             usePaymentProgress.setState({refusal: new Error(`${explainStatus(order)} Try another way to pay.`)});

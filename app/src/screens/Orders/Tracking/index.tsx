@@ -1,5 +1,6 @@
 import type {Order} from '@click-collect/core/entities/order';
 import {canApply, isOpen} from '@click-collect/core/rules/orderStates';
+import {wasPaid} from '@click-collect/core/rules/wasPaid';
 import {formatDateTime, formatTime} from '@click-collect/core/rules/timeLabels';
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
@@ -42,13 +43,11 @@ function Details({order, isStale}: {order: Order; isStale: boolean}): ReactEleme
                 <Steps status={status} />
             </Block>
             {!!refund && <Notice icon="undo" message={refund} />}
-            {!!pickup_code && isOpen(status) && status !== 'pending_payment' && (
-                <PickupCode orderId={order.id} code={pickup_code} />
-            )}
+            {!!pickup_code && isOpen(status) && wasPaid(order) && <PickupCode orderId={order.id} code={pickup_code} />}
             <SectionHeader title={restaurant.name} />
             <Row icon="clock" title="Pickup" subtitle={formatDateTime(order.pickup_at)} />
             <ContactRows restaurant={restaurant} />
-            <SectionHeader title={`Receipt for order ${order.number}`} />
+            <SectionHeader title={`${wasPaid(order) ? 'Receipt' : 'Not paid'} · order ${order.number}`} />
             <OrderLines lines={order.lines} />
             <TotalRow lines={order.lines} />
             <Row title="Payment" value={describePayment(order)} />
