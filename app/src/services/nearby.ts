@@ -1,11 +1,10 @@
-import type {CoveredTown, Point} from '@click-collect/core/entities/place';
+import type {Point} from '@click-collect/core/entities/place';
 import {type NearbyReply, nearbyReply, type Restaurant} from '@click-collect/core/entities/restaurant';
 import {distanceKm, NEARBY_RADIUS_KM} from '@click-collect/core/rules/distance';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {api} from '../utils/http';
 import {queryClient} from '../utils/queryClient';
 import {keptFresh} from './restaurantLists';
-import {pointOf, type SavedLocation} from './savedLocation';
 
 /** What the device keeps: each restaurant once, whatever the number of places, and the verdict on the last point. */
 interface Remembered extends NearbyReply {
@@ -58,13 +57,4 @@ export function refreshNearby(): Promise<unknown> {
     const refetch = (name: string): Promise<void> =>
         queryClient.refetchQueries({queryKey: [name], type: 'active'}, {cancelRefetch: false});
     return Promise.all([refetch('towns'), refetch('around')]);
-}
-
-/** Where to look for restaurants. A named place counts only while its town is covered; the server judges a position. */
-export function searchPoint(location: SavedLocation, towns: CoveredTown[]): Point | null {
-    if (location.kind === 'position' || location.kind === 'unknown') {
-        return pointOf(location);
-    }
-    const town = towns.find(({code}) => code === location.code) ?? null;
-    return town && location.kind === 'district' ? pointOf(location) : town;
 }

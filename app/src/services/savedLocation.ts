@@ -3,9 +3,7 @@ import {createAccountStore} from '../utils/accountStore';
 
 /** Where the customer is, a place that they named, or text that names no known place. */
 export type SavedLocation =
-    | Omit<Place, 'covered'>
-    | (Point & {kind: 'position'; label: string})
-    | {kind: 'unknown'; label: string; lat: null; lng: null};
+    Place | (Point & {kind: 'position'; label: string}) | {kind: 'unknown'; label: string; lat: null; lng: null};
 
 interface LocationState {
     location: SavedLocation | null;
@@ -31,13 +29,10 @@ export function placeKey({code, name}: Place): string {
 }
 
 export function savePlace(place: Place): Promise<void> {
-    // Coverage is not kept with the location, since the operator may change it.
-    const {covered, ...named} = place;
-    const label = covered && place.kind === 'town' ? place.name : place.label;
     const others = locationStore.get().recent.filter(other => placeKey(other) !== placeKey(place));
     return locationStore.save({
-        location: {...named, label},
-        recent: (covered ? [place, ...others] : others).slice(0, MAX_RECENT),
+        location: place,
+        recent: (place.covered ? [place, ...others] : others).slice(0, MAX_RECENT),
     });
 }
 

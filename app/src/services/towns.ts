@@ -4,6 +4,7 @@ import {queryOptions, useQuery, type UseQueryResult} from '@tanstack/react-query
 import Fuse from 'fuse.js';
 import {api} from '../utils/http';
 import {queryClient} from '../utils/queryClient';
+import {locationStore, type SavedLocation} from './savedLocation';
 
 const townsQuery = queryOptions({
     queryKey: ['towns'],
@@ -24,6 +25,17 @@ export function useTowns(): UseQueryResult<CoveredTown[]> {
 
 export function placeOfTown({code, name, lat, lng}: CoveredTown): Place {
     return {kind: 'town', code, name, label: name, covered: true, lat, lng};
+}
+
+/** The saved location in today's area: the operator may have added, removed or moved its town since it was chosen. */
+export function useLocation(): SavedLocation | null {
+    const saved = locationStore.use(({location}) => location);
+    const towns = useTowns().data;
+    if (!towns || !saved || !('code' in saved)) {
+        return saved;
+    }
+    const town = towns.find(({code}) => code === saved.code);
+    return town && saved.kind === 'town' ? placeOfTown(town) : {...saved, covered: !!town};
 }
 
 const wordsOf = (text: string): string[] => foldPlaceText(text).split(' ').filter(Boolean);

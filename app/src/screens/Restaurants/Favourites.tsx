@@ -1,33 +1,41 @@
 import {nearestFirst} from '@click-collect/core/rules/distance';
+import {StyleSheet, View} from 'react-native';
+import {CartBar} from '../../components/CartBar';
 import {EmptyBox} from '../../components/EmptyBox';
 import {Loaded} from '../../components/Loaded';
 import {RestaurantList} from '../../components/RestaurantList';
 import {Screen} from '../../components/Screen';
 import {useFavourites} from '../../services/favourites';
-import {locationStore, pointOf} from '../../services/savedLocation';
+import {pointOf} from '../../services/savedLocation';
+import {useLocation} from '../../services/towns';
 import {titled} from '../../utils/navigation/commands';
 import {useIsVisible, useOnAppear} from '../../utils/navigation/hooks';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
 
 export const Favourites: ScreenComponent<'Restaurants/Favourites'> = ({componentId}) => {
     const query = useFavourites(useIsVisible(componentId));
-    const location = locationStore.use(state => state.location);
+    const location = useLocation();
     const from = location && pointOf(location);
     useOnAppear(componentId, () => query.refetch());
     return (
         <Screen>
-            <Loaded query={query}>
-                {favourites => (
-                    <RestaurantList
-                        componentId={componentId}
-                        query={query}
-                        restaurants={from ? nearestFirst(from, favourites) : favourites.map(item => ({item}))}
-                        empty={<EmptyBox icon="heart" title="Tap the heart on a restaurant to keep it here." />}
-                    />
-                )}
-            </Loaded>
+            <View style={styles.fill}>
+                <Loaded query={query}>
+                    {favourites => (
+                        <RestaurantList
+                            componentId={componentId}
+                            query={query}
+                            restaurants={from ? nearestFirst(from, favourites) : favourites.map(item => ({item}))}
+                            empty={<EmptyBox icon="heart" title="Tap the heart on a restaurant to keep it here." />}
+                        />
+                    )}
+                </Loaded>
+            </View>
+            <CartBar />
         </Screen>
     );
 };
 
 Favourites.options = titled('Favourites');
+
+const styles = StyleSheet.create({fill: {flex: 1}});

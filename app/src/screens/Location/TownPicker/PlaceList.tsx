@@ -25,7 +25,7 @@ interface Props {
     text: string;
     lines: Line[];
     header: ReactElement;
-    footer: ReactElement | null;
+    footer: ReactElement;
     onChoose(place: Place): void;
 }
 

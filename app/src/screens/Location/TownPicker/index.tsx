@@ -9,6 +9,7 @@ import {TextField} from '../../../components/TextField';
 import {useGeocode} from '../../../services/geocoding';
 import {locationStore, savePlace, saveUnknownText} from '../../../services/savedLocation';
 import {townFilter, useTowns} from '../../../services/towns';
+import {space} from '../../../styles/theme';
 import {useOnline} from '../../../utils/connection';
 import {dismissModal, titled} from '../../../utils/navigation/commands';
 import {useCancelButton} from '../../../utils/navigation/hooks';
@@ -51,6 +52,14 @@ export const TownPicker: ScreenComponent<'Location/TownPicker'> = ({componentId,
         close();
     }
 
+    const lines = text
+        ? searchLines(towns.data ?? [], {filtered, reply: online ? geocode.data : undefined, isWaiting})
+        : browsingLines(towns.data ?? [], recent);
+    const footer = (
+        <Loaded query={towns}>
+            {() => isWaiting && <ActivityIndicator aria-label="Searching" style={styles.spinner} />}
+        </Loaded>
+    );
     const header = text ? (
         <SearchStatus text={text} geocode={geocode} hasMatches={filtered.length > 0} />
     ) : (
@@ -63,6 +72,7 @@ export const TownPicker: ScreenComponent<'Location/TownPicker'> = ({componentId,
                     <Block>
                         <TextField
                             label="Town, postcode or address"
+                            placeholder="Type to search"
                             value={typed}
                             onChangeText={setTyped}
                             onSubmitEditing={() => online && submit()}
@@ -72,31 +82,7 @@ export const TownPicker: ScreenComponent<'Location/TownPicker'> = ({componentId,
                             clearButtonMode="while-editing"
                         />
                     </Block>
-                    <Loaded query={towns}>
-                        {all => (
-                            <PlaceList
-                                text={text}
-                                lines={
-                                    text
-                                        ? searchLines(all, {
-                                              filtered,
-                                              reply: online ? geocode.data : undefined,
-                                              isWaiting,
-                                          })
-                                        : browsingLines(all, recent)
-                                }
-                                header={header}
-                                footer={
-                                    isWaiting ? (
-                                        <Block plain>
-                                            <ActivityIndicator aria-label="Searching" />
-                                        </Block>
-                                    ) : null
-                                }
-                                onChoose={choose}
-                            />
-                        )}
-                    </Loaded>
+                    <PlaceList {...{text, lines, header, footer}} onChoose={choose} />
                 </KeyboardAvoidingView>
             </Screen>
         </KeyboardProvider>
@@ -105,4 +91,4 @@ export const TownPicker: ScreenComponent<'Location/TownPicker'> = ({componentId,
 
 TownPicker.options = titled('Choose a town');
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const styles = StyleSheet.create({fill: {flex: 1}, spinner: {margin: space.lg}});

@@ -19,7 +19,8 @@ export function PlaceRow({location}: {location: SavedLocation}): ReactElement {
     return (
         <Row
             icon={location.kind === 'position' ? 'location-arrow' : 'map-marker-alt'}
-            title={location.label}
+            // Unknown text can be long, and this row does not scroll.
+            title={location.kind === 'unknown' ? 'Unknown place' : location.label}
             subtitle={originOf(location, isLost)}
             trailing={
                 <Text variant="strong" color="primary">

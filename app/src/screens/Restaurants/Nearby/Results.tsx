@@ -30,11 +30,17 @@ export function Results({restaurants, from, ...source}: RestaurantListProps & {f
         <>
             <FilterBar restaurants={restaurants.map(({item}) => item)} filters={filters} onChange={setFilters} />
             {showsMap && shown.length > 0 ? (
-                <RestaurantMap {...source} restaurants={shown} from={from} onShowList={toggleMap} />
+                <RestaurantMap
+                    {...source}
+                    key={JSON.stringify(from)}
+                    restaurants={shown}
+                    from={from}
+                    onShowList={toggleMap}
+                />
             ) : (
                 <RestaurantList
                     {...source}
-                    key={JSON.stringify(filters)}
+                    key={JSON.stringify([from, filters])}
                     restaurants={shown}
                     empty={<EmptyBox icon="filter" title="No restaurants match" action={clear} />}
                 />

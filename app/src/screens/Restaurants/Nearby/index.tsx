@@ -1,8 +1,9 @@
-import {Fragment} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {CartBar} from '../../../components/CartBar';
 import {Screen} from '../../../components/Screen';
-import {refreshNearby, searchPoint} from '../../../services/nearby';
-import {locationStore} from '../../../services/savedLocation';
-import {useTowns} from '../../../services/towns';
+import {refreshNearby} from '../../../services/nearby';
+import {pointOf} from '../../../services/savedLocation';
+import {useLocation} from '../../../services/towns';
 import {titled} from '../../../utils/navigation/commands';
 import {useIsVisible, useOnAppear} from '../../../utils/navigation/hooks';
 import type {ScreenComponent} from '../../../utils/navigation/screenProps';
@@ -11,24 +12,27 @@ import {PlaceRow} from './PlaceRow';
 import {Unserved} from './Unserved';
 
 export const Nearby: ScreenComponent<'Restaurants/Nearby'> = ({componentId}) => {
-    const location = locationStore.use(state => state.location);
-    const towns = useTowns();
+    const location = useLocation();
     const isVisible = useIsVisible(componentId);
     useOnAppear(componentId, refreshNearby);
     if (!location) {
         return null;
     }
 
-    const from = searchPoint(location, towns.data ?? []);
+    // A named place is judged by its town, however near the area it lies. The server judges a position.
+    const from = 'covered' in location && !location.covered ? null : pointOf(location);
     return (
         <Screen>
             <PlaceRow location={location} />
             {/* A new place starts at the top with no filter, so that choosing a town always leads to its list. */}
-            <Fragment key={location.label}>
+            <View key={location.label} style={styles.fill}>
                 {from ? <Around {...{componentId, location, from, isVisible}} /> : <Unserved location={location} />}
-            </Fragment>
+            </View>
+            <CartBar />
         </Screen>
     );
 };
 
 Nearby.options = titled('Nearby');
+
+const styles = StyleSheet.create({fill: {flex: 1}});
