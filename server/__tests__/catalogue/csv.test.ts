@@ -1,0 +1,59 @@
+import {truncateSync} from 'node:fs';
+import iconv from 'iconv-lite';
+import {z} from 'zod';
+import {numberCell} from '../../src/utils/csv/cells';
+import {readCsv} from '../../src/utils/csv/read';
+import {scratchFile} from '../support/files';
+
+const schema = z.object({dish_name: z.string().min(1), price: numberCell(z.number()), note: z.string().optional()});
+const read = content => readCsv(scratchFile(content), schema);
+
+const FRENCH = 'Dish name;PRICE;Note\r\nŒuf à la crème;2,4;2 € de plus\r\n"Bœuf; frites";12;\r\n';
+
+test.each([
+    ['UTF-8', FRENCH],
+    ['UTF-8 with a BOM', `\ufeff${FRENCH}`],
+    ['Windows-1252', iconv.encode(FRENCH, 'win1252')],
+    ['UTF-16', iconv.encode(FRENCH, 'utf16')],
+    ['decomposed accents', FRENCH.normalize('NFD')],
+    ['old Mac line ends', FRENCH.replaceAll('\n', '')],
+    ['a title, empty rows and a repeated header', `sep=;\nMenu, winter;;\n\n${FRENCH};;\n\ndish_name;price;note\n`],
+    [
+        'tabs and unknown columns',
+        'id\tnote\tprice\tdish_name\n1\t2 € de plus\t2.40\tŒuf à la crème\n2\t\t12\tBœuf; frites',
+    ],
+    ['commas, spaces and short rows', 'dish_name, price, note\n Œuf à la crème ,"2,4", 2 € de plus\nBœuf; frites,12'],
+])('a file with %s gives the same rows', async (_, content) => {
+    expect(await read(content)).toEqual([
+        {dish_name: 'Œuf à la crème', price: 2.4, note: '2 € de plus'},
+        {dish_name: 'Bœuf; frites', price: 12},
+    ]);
+});
+
+test('every bad row is listed with its line and column', async () => {
+    const content = 'Title\ndish_name,price,note\nA,cheap,"two\nlines"\n\n,1,\nB,2,40,\nC,1,\nD,1,"open';
+    const lines = (await read(content).catch(error => error.message)).split('\n').slice(1);
+    expect(lines).toEqual([
+        '  line 3, column price ("cheap"): Expected a number',
+        expect.stringContaining('line 6, column dish_name'),
+        expect.stringContaining('line 7: 4 cells under 3 columns'),
+        '  line 9: a quote is not closed',
+    ]);
+});
+
+test.each([
+    ['', 'missing columns: dish_name, price'],
+    [Buffer.from('PK\x03\x04\0\0\xff', 'latin1'), 'expected CSV text'],
+    ['dish_name,cost\nA,1', 'missing columns: price'],
+    ['dish_name,price,Price\nA,1,2', 'repeats columns: price'],
+    ['dish_name,price\n', 'found 0'],
+])('the file %j is refused: %s', async (content, cause) => {
+    await expect(read(content)).rejects.toThrow(cause);
+});
+
+test('a missing or oversized file is refused', async () => {
+    const file = scratchFile('');
+    truncateSync(file, 21 * 2 ** 20);
+    await expect(readCsv(file, schema)).rejects.toThrow('the limit is 20 MB');
+    await expect(readCsv(`${file}x`, schema)).rejects.toThrow('no such file');
+});
