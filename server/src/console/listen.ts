@@ -21,6 +21,8 @@ export async function listen(context: Context): Promise<number> {
     let stopping: Promise<void> | undefined;
     const stop = async (): Promise<void> => {
         setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+        // A connection that is busy now would otherwise be kept alive after its reply.
+        setInterval(() => app.server.closeIdleConnections(), SECOND / 10).unref();
         await app.close();
         await context.db.destroy();
     };

@@ -18,7 +18,7 @@ export async function publishOpenApi(app: FastifyInstance): Promise<void> {
             const access = rest.route.config?.access;
             const described = {
                 ...schema,
-                summary: `For ${access ? AUDIENCE[access] : 'anyone signed in'}`,
+                description: `For ${access ? AUDIENCE[access] : 'anyone signed in'}`,
                 security: access === 'public' ? [] : [{bearer: []}],
                 response: {...(schema?.response as object), default: errorReply},
             };

@@ -41,6 +41,8 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
         logger: {level: context.settings.LOG_LEVEL},
         // Fastify's own lines hold the query string.
         logController: new LogController({disableRequestLogging: true}),
+        // A request has one line at most, so it needs no logger of its own.
+        childLoggerFactory: logger => logger,
         frameworkErrors: answerError,
         trustProxy: context.settings.TRUST_PROXY,
         bodyLimit: 256 * 1024,

@@ -1,10 +1,15 @@
+import {existsSync} from 'node:fs';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type {FastifyPluginAsync} from 'fastify';
 import {packageFile} from '../utils/packageFile';
 
-/** The app's browser build, on the API's own origin. */
+/** The app's browser build, on the API's own origin. A server run from source may have none. */
 export const webAppRoutes: FastifyPluginAsync = async app => {
+    const root = packageFile('dist/web');
+    if (!existsSync(root)) {
+        return;
+    }
     app.addHook('onRoute', route => {
         route.config = {...route.config, access: 'public'};
     });
@@ -26,5 +31,5 @@ export const webAppRoutes: FastifyPluginAsync = async app => {
         originAgentCluster: false,
         strictTransportSecurity: false,
     });
-    await app.register(staticFiles, {root: packageFile('dist/web')});
+    await app.register(staticFiles, {root});
 };

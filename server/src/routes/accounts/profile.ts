@@ -6,19 +6,43 @@ import {networkOf} from '../network';
 import {noBody, type Routes} from '../plugin';
 
 export const profileRoutes: Routes = async (app, {context}) => {
-    app.get('/me', {schema: {response: {200: profile}}}, ({caller}) => profileOf(context, caller));
-
-    app.patch('/me', {schema: {body: profileChange, response: {200: profile}}}, ({caller, body}) =>
-        changeProfile(context, caller, body),
+    app.get('/me', {schema: {summary: 'The profile', response: {200: profile}}}, ({caller}) =>
+        profileOf(context, caller),
     );
 
-    app.put('/me/password', {schema: {body: passwordChange, response: {204: noBody}}}, async (request, reply) => {
-        await changePassword(context, request.caller, request.body, networkOf(request));
-        return reply.code(204).send();
-    });
+    app.patch(
+        '/me',
+        {schema: {summary: 'Change the display name', body: profileChange, response: {200: profile}}},
+        ({caller, body}) => changeProfile(context, caller, body),
+    );
 
-    app.put('/me/push-token', {schema: {body: pushTokenRequest, response: {204: noBody}}}, async (request, reply) => {
-        await setPushToken(context, request.caller, request.body.push_token);
-        return reply.code(204).send();
-    });
+    app.put(
+        '/me/password',
+        {
+            schema: {
+                summary: 'Set the password, and sign out the other devices',
+                body: passwordChange,
+                response: {204: noBody},
+            },
+        },
+        async (request, reply) => {
+            await changePassword(context, request.caller, request.body, networkOf(request));
+            return reply.code(204).send();
+        },
+    );
+
+    app.put(
+        '/me/push-token',
+        {
+            schema: {
+                summary: 'Set or clear the push token of this device',
+                body: pushTokenRequest,
+                response: {204: noBody},
+            },
+        },
+        async (request, reply) => {
+            await setPushToken(context, request.caller, request.body.push_token);
+            return reply.code(204).send();
+        },
+    );
 };

@@ -7,46 +7,63 @@ import {changeRestaurant} from '../../services/catalogue/restaurants';
 import {noBody, type Routes} from '../plugin';
 
 const config = {access: 'staff'} as const;
-const removal = {config, schema: {params, response: {204: noBody}}};
 
 export const editingRoutes: Routes = async (app, {context}) => {
     app.patch(
         '/restaurants/:id',
-        {config, schema: {params, body: restaurantChange, response: {200: restaurant}}},
+        {
+            config,
+            schema: {
+                summary: 'Pause, or change the hours or lead time',
+                params,
+                body: restaurantChange,
+                response: {200: restaurant},
+            },
+        },
         request => changeRestaurant(context, request.caller, request.params.id, request.body),
     );
 
     app.post(
         '/restaurants/:id/categories',
-        {config, schema: {params, body: categoryDraft, response: {201: menuCategory}}},
+        {config, schema: {summary: 'Add a category', params, body: categoryDraft, response: {201: menuCategory}}},
         async (request, reply) =>
             reply.code(201).send(await addCategory(context, request.caller, request.params.id, request.body)),
     );
 
     app.patch(
         '/menu-categories/:id',
-        {config, schema: {params, body: categoryDraft, response: {200: menuCategory}}},
+        {config, schema: {summary: 'Rename a category', params, body: categoryDraft, response: {200: menuCategory}}},
         request => renameCategory(context, request.caller, request.params.id, request.body),
     );
 
-    app.delete('/menu-categories/:id', removal, async (request, reply) => {
-        await removeCategory(context, request.caller, request.params.id);
-        return reply.code(204).send();
-    });
+    app.delete(
+        '/menu-categories/:id',
+        {config, schema: {summary: 'Delete a category with its items', params, response: {204: noBody}}},
+        async (request, reply) => {
+            await removeCategory(context, request.caller, request.params.id);
+            return reply.code(204).send();
+        },
+    );
 
     app.post(
         '/menu-categories/:id/items',
-        {config, schema: {params, body: itemDraft, response: {201: menuItem}}},
+        {config, schema: {summary: 'Add an item', params, body: itemDraft, response: {201: menuItem}}},
         async (request, reply) =>
             reply.code(201).send(await addItem(context, request.caller, request.params.id, request.body)),
     );
 
-    app.patch('/menu-items/:id', {config, schema: {params, body: itemChange, response: {200: menuItem}}}, request =>
-        changeItem(context, request.caller, request.params.id, request.body),
+    app.patch(
+        '/menu-items/:id',
+        {config, schema: {summary: 'Change an item', params, body: itemChange, response: {200: menuItem}}},
+        request => changeItem(context, request.caller, request.params.id, request.body),
     );
 
-    app.delete('/menu-items/:id', removal, async (request, reply) => {
-        await removeItem(context, request.caller, request.params.id);
-        return reply.code(204).send();
-    });
+    app.delete(
+        '/menu-items/:id',
+        {config, schema: {summary: 'Delete an item', params, response: {204: noBody}}},
+        async (request, reply) => {
+            await removeItem(context, request.caller, request.params.id);
+            return reply.code(204).send();
+        },
+    );
 };

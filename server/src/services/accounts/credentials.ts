@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {PasswordChange, SignedIn, SignInRequest, SignUpRequest} from '@click-collect/core/entities/account';
 import type {Context} from '../../utils/context';
+import {inTransaction} from '../../utils/database/transactions';
 import {hashPassword, passwordMatches} from '../../utils/passwords';
 import {Refusal} from '../../utils/refusal';
 import {countAttempt, forgiveAttempt} from '../throttle';
@@ -14,14 +15,14 @@ export async function signUp(context: Context, request: SignUpRequest, network: 
     const {password, ...names} = request;
     const password_hash = await hashPassword(password);
     const created_at = context.clock.now();
-    return context.db.transaction().execute(async db => {
-        const account = await db
+    return inTransaction(context, async inside => {
+        const account = await inside.db
             .insertInto('profiles')
             .values({id: randomUUID(), ...names, role: 'customer', password_hash, email_proven: 0, created_at})
             .onConflict(conflict => conflict.column('email').doNothing())
             .returningAll()
             .executeTakeFirstOrThrow(() => new Refusal('email_taken', 'This address already has an account'));
-        return signInAs({...context, db}, account);
+        return signInAs(inside, account);
     });
 }
 
@@ -50,15 +51,15 @@ function withPassword<T>(
     password_hash: string | null,
     work: (context: Context) => Promise<T>,
 ): Promise<T> {
-    return context.db.transaction().execute(async db => {
-        await db
+    return inTransaction(context, async inside => {
+        await inside.db
             .updateTable('profiles')
             .set({password_hash})
             .where('id', '=', account.id)
             .where('password_hash', account.password_hash ? '=' : 'is', account.password_hash)
             .returning('id')
             .executeTakeFirstOrThrow(() => new Refusal('invalid_credentials', 'The password has just been changed'));
-        return work({...context, db});
+        return work(inside);
     });
 }
 
@@ -67,7 +68,7 @@ export async function signIn(context: Context, request: SignInRequest, network: 
     if (!account) {
         throw new Refusal('invalid_credentials', 'Wrong e-mail address or password');
     }
-    return withPassword(context, account, account.password_hash, locked => signInAs(locked, account));
+    return withPassword(context, account, account.password_hash, inside => signInAs(inside, account));
 }
 
 export async function changePassword(

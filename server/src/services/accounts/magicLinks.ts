@@ -1,6 +1,7 @@
 import type {SignedIn} from '@click-collect/core/entities/account';
 import {MINUTE} from '@click-collect/core/rules/durations';
 import type {Context} from '../../utils/context';
+import {inTransaction} from '../../utils/database/transactions';
 import type {Mail} from '../../utils/mail';
 import {Refusal} from '../../utils/refusal';
 import {countAttempt, forgiveAttempt} from '../throttle';
@@ -42,7 +43,8 @@ export async function issueMagicLink(context: Context, email: string, network: s
 export async function redeemMagicLink(context: Context, token: string, network: string): Promise<SignedIn> {
     const limit = wrongLinkLimit(context, network);
     await countAttempt(context, limit);
-    const signedIn = await context.db.transaction().execute(async db => {
+    const signedIn = await inTransaction(context, async inside => {
+        const {db} = inside;
         const {user_id} = await db
             .deleteFrom('magic_links')
             .where('token_hash', '=', hashToken(token))
@@ -63,7 +65,7 @@ export async function redeemMagicLink(context: Context, token: string, network: 
             await signOutEverywhere(db, user_id);
         }
         const account = await db.selectFrom('profiles').selectAll().where('id', '=', user_id).executeTakeFirstOrThrow();
-        return signInAs({...context, db}, account);
+        return signInAs(inside, account);
     });
     await forgiveAttempt(context, limit);
     return signedIn;

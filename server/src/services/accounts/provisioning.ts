@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Context} from '../../utils/context';
+import {inTransaction} from '../../utils/database/transactions';
 import {notFound} from '../../utils/refusal';
 import {signOutEverywhere} from './devices';
 import type {ProfileRow} from './profiles';
@@ -21,9 +22,7 @@ export async function provideAccount({db, clock}: Context, account: ProvidedAcco
 
 /** Signs the account out everywhere, as a stranger may have signed up with the address beforehand. */
 export function addStaff(context: Context, account: ProvidedAccount): Promise<void> {
-    return context.db
-        .transaction()
-        .execute(async db => signOutEverywhere(db, await provideAccount({...context, db}, account)));
+    return inTransaction(context, async inside => signOutEverywhere(inside.db, await provideAccount(inside, account)));
 }
 
 /**
@@ -31,7 +30,7 @@ export function addStaff(context: Context, account: ProvidedAccount): Promise<vo
  * have shared it.
  */
 export function removeStaff(context: Context, email: string): Promise<void> {
-    return context.db.transaction().execute(async db => {
+    return inTransaction(context, async ({db}) => {
         const {id} = await db
             .updateTable('profiles')
             .set({role: 'customer', restaurant_id: null, password_hash: null})

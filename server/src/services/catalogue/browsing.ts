@@ -1,33 +1,47 @@
-import type {Menu} from '@click-collect/core/entities/menu';
+import type {Menu, MenuCategory} from '@click-collect/core/entities/menu';
 import type {Point} from '@click-collect/core/entities/place';
 import type {NearbyReply, SlotsReply} from '@click-collect/core/entities/restaurant';
 import {nearestFirst} from '@click-collect/core/rules/distance';
+import {SECOND} from '@click-collect/core/rules/durations';
 import {offeredSlots} from '@click-collect/core/rules/slots';
 import {formatInstant} from '@click-collect/core/rules/zones';
 import type {Context} from '../../utils/context';
+import {precompile} from '../../utils/database/precompile';
+import type {Database} from '../../utils/database/tables';
 import {notFound} from '../../utils/refusal';
+import {sharedRead} from '../../utils/sharedRead';
 import type {Caller} from '../accounts/sessions';
 import {isCovered} from '../places/coverage';
-import {type Catalogue, findCatalogue, restaurantAt, restaurantFromRow} from './reading';
+import {type Catalogue, findCatalogue, restaurantAt, restaurantFromRow, type StoredRestaurant} from './reading';
+
+const selectRevisions = precompile(db => db.selectFrom('restaurants').select(db.fn.sum<number>('revision').as('sum')));
+
+const directories = new WeakMap<Database, {revisions: number; restaurants: StoredRestaurant[]}>();
+
+/** Revisions only rise and restaurants are never deleted, so the sum of the revisions tells whether any has changed. */
+async function activeRestaurants({db}: Context): Promise<StoredRestaurant[]> {
+    const revisions = (await selectRevisions(db, {}))[0]!.sum;
+    let directory = directories.get(db);
+    if (directory?.revisions !== revisions) {
+        const rows = await db.selectFrom('restaurants').selectAll().where('active', '=', 1).orderBy('ref').execute();
+        directory = {revisions, restaurants: rows.map(restaurantFromRow)};
+        directories.set(db, directory);
+    }
+    return directory.restaurants;
+}
 
 export async function nearbyRestaurants(context: Context, from: Point, radiusKm: number): Promise<NearbyReply> {
-    if (!(await isCovered(context, from))) {
-        return {covered: false, restaurants: []};
-    }
-    const rows = await context.db
-        .selectFrom('restaurants')
-        .selectAll()
-        .where('active', '=', 1)
-        .orderBy('ref')
-        .execute();
+    const covered = await isCovered(context, from);
+    const nearby = covered ? nearestFirst(from, await activeRestaurants(context), radiusKm) : [];
     const now = context.clock.now();
-    const restaurants = nearestFirst(from, rows, radiusKm).map(({item}) => restaurantAt(restaurantFromRow(item), now));
-    return {covered: true, restaurants};
+    return {covered, restaurants: nearby.map(({item}) => restaurantAt(item, now))};
 }
+
+const currentCatalogue = sharedRead(findCatalogue);
 
 /** An inactive restaurant exists only for its own staff. */
 export async function visibleCatalogue(context: Context, caller: Caller, restaurantId: string): Promise<Catalogue> {
-    const catalogue = await findCatalogue(context, restaurantId);
+    const catalogue = await currentCatalogue(context, restaurantId);
     if (!catalogue || !(catalogue.restaurant.active || caller.restaurant_id === restaurantId)) {
         throw notFound('restaurant');
     }
@@ -41,28 +55,28 @@ export async function slotsOf(context: Context, caller: Caller, restaurantId: st
     return {slots: offeredSlots(restaurant, now).map(local), paused: restaurant.paused, now: local(now)};
 }
 
-const customerMenus = new WeakMap<Catalogue, {open_now: boolean; is_new: boolean; json: Buffer}>();
-
-function asJson(menu: Menu): Buffer {
-    return Buffer.from(JSON.stringify(menu));
+function serialise({restaurant}: Catalogue, categories: MenuCategory[], now: number): Buffer {
+    return Buffer.from(JSON.stringify({restaurant: restaurantAt(restaurant, now), categories} satisfies Menu));
 }
+
+// What a menu says of the time, open or new, changes only on whole seconds.
+const customerMenus = new WeakMap<Catalogue, {second: number; json: Buffer}>();
 
 /** The menu, already serialised. Its own staff see sold-out items and empty categories too. */
 export async function menuJson(context: Context, caller: Caller, restaurantId: string): Promise<Buffer> {
     const catalogue = await visibleCatalogue(context, caller, restaurantId);
-    const restaurant = restaurantAt(catalogue.restaurant, context.clock.now());
+    const now = context.clock.now();
     if (caller.restaurant_id === restaurantId) {
-        return asJson({restaurant, categories: catalogue.categories});
+        return serialise(catalogue, catalogue.categories, now);
     }
-    const {open_now, is_new} = restaurant;
-    const cached = customerMenus.get(catalogue);
-    if (cached?.open_now === open_now && cached.is_new === is_new) {
-        return cached.json;
+    const second = Math.floor(now / SECOND);
+    let cached = customerMenus.get(catalogue);
+    if (cached?.second !== second) {
+        const onSale = catalogue.categories
+            .map(category => ({...category, items: category.items.filter(({available}) => available)}))
+            .filter(({items}) => items.length > 0);
+        cached = {second, json: serialise(catalogue, onSale, now)};
+        customerMenus.set(catalogue, cached);
     }
-    const categories = catalogue.categories
-        .map(category => ({...category, items: category.items.filter(({available}) => available)}))
-        .filter(({items}) => items.length > 0);
-    const json = asJson({restaurant, categories});
-    customerMenus.set(catalogue, {open_now, is_new, json});
-    return json;
+    return cached.json;
 }

@@ -14,7 +14,7 @@ export function parsedCell<T>(parse: (text: string) => T | null, expected: strin
 
 function parseDecimal(text: string): number | null {
     const plain = text.replace(',', '.').replace(/^[−–]/, '-');
-    return /^[+-]?(\d+(\.\d*)?|\.\d+)$/.test(plain) ? Number(plain) : null;
+    return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(plain) ? Number(plain) : null;
 }
 
 /** A number with a decimal point or a decimal comma. */
