@@ -1,4 +1,4 @@
-import {device, fill, launch, network, people, see, seeNo, tap} from '../support';
+import {device, eventually, fill, launch, network, people, see, seeNo, tap} from '../support';
 import {anHourLater, customerAtAccount, finishFirstRun, openAccountTab, signIn, signOut, withMail} from './steps';
 
 const nextLink = withMail();
@@ -88,4 +88,17 @@ test('a customer with no password confirms a deletion by a link', async () => {
     await seeNo('Continue');
     device.openLink(await nextLink());
     await see('Your account has been deleted.');
+});
+
+test('a first link, which ends every sign-in of its account, still signs in when a refusal overtakes it', async () => {
+    const customer = await customerAtAccount();
+    const release = network.holdReply('POST /auth/magic-link/redeem');
+    device.openLink(await linkFor(customer));
+    await eventually(() => expect(customer.get('/me')).rejects.toThrow('401'));
+    device.toBackground();
+    device.toForeground();
+    await see(/Your sign-in has ended/);
+    release();
+    await see(`Signed in as ${customer.email}`);
+    await openAccountTab();
 });

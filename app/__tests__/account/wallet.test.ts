@@ -95,3 +95,17 @@ test('a customer with a long history loads older entries, after a failed try', a
     await tap('Show older');
     await seeNo('Show older');
 });
+
+test('a purchase that is not completed, or that the server does not confirm, adds nothing and blocks nothing', async () => {
+    const customer = await customerAtAccount();
+    jest.spyOn(require('../../src/utils/billing').billing, 'purchase')
+        .mockResolvedValueOnce({confirmed: false, ref: ''})
+        .mockResolvedValueOnce({confirmed: true, ref: 'unknown to the provider'});
+    await startTopUp();
+    await see('The purchase was not completed. Nothing was charged.');
+    await tap('Add €20.00');
+    await see(/nothing was added to your wallet/);
+    await tap('Add €20.00');
+    await see('+€20.00');
+    expect(await amountsOf(customer)).toEqual([2000]);
+});

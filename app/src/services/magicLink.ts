@@ -31,7 +31,7 @@ async function enter(session: SignedIn): Promise<void> {
         return;
     }
     await startSession(session);
-    const message = profile.has_password ? undefined : 'This account has no password. You can set one under Account.';
+    const message = profile.has_password ? undefined : 'This account has no password now. You can set a new one.';
     showToast({title: `Signed in as ${profile.email}`, message});
     if (isRenewal) {
         listeners.forEach(listener => listener());

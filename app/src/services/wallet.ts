@@ -65,7 +65,6 @@ export async function creditTopUp(): Promise<void> {
         throw error;
     }
     await forget();
-    showToast({title: `${formatEuros(body.amount_cents)} added to your wallet`});
 }
 
 /** Buys nothing while an earlier top-up waits: that one is sent instead. */
@@ -80,8 +79,15 @@ export async function topUp(amount_cents: TopUpRequest['amount_cents']): Promise
     await creditTopUp();
 }
 
+/** Finishes a top-up that an earlier run left open. If it fails again, the wallet shows it as waiting. */
 export async function resumeTopUp(): Promise<void> {
-    await creditTopUp().catch(error => hasCode(error, 'payment_unconfirmed') && showFailure(error));
+    const waiting = walletStore.get().topUp;
+    if (waiting) {
+        await creditTopUp().then(
+            () => showToast({title: `${formatEuros(waiting.amount_cents)} added to your wallet`}),
+            error => hasCode(error, 'payment_unconfirmed') && showFailure(error),
+        );
+    }
 }
 
 /** Sends the whole balance to a card. */

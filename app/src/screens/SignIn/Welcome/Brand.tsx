@@ -24,7 +24,7 @@ export function Brand(): ReactElement {
                 Click & Collect
             </Text>
             <Text color="muted" centered>
-                Order ahead from restaurants near you, and skip the line.
+                Order your meal ahead, and skip the line.
             </Text>
         </View>
     );

@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import type {Control, FieldPath} from 'react-hook-form';
+import {type ReactElement, useEffect} from 'react';
+import {type Control, type FieldPath, useWatch} from 'react-hook-form';
 import type {TextInputProps} from 'react-native';
 import {INPUTS} from '../../../components/credentialInputs';
 import {FormField} from '../../../components/FormField';
@@ -15,9 +15,8 @@ interface Props<Typed extends {email: string}> extends TextInputProps, Pick<Shar
 }
 
 export function EmailField<Typed extends {email: string}>({onEmail, ...rest}: Props<Typed>): ReactElement {
-    function share(typed: string): string {
-        onEmail(typed);
-        return typed;
-    }
-    return <FormField name={'email' as FieldPath<Typed>} label="E-mail" format={share} {...INPUTS.email} {...rest} />;
+    const name = 'email' as FieldPath<Typed>;
+    const typed: string = useWatch({control: rest.control, name});
+    useEffect(() => onEmail(typed), [onEmail, typed]);
+    return <FormField name={name} label="E-mail" {...INPUTS.email} {...rest} />;
 }

@@ -27,7 +27,7 @@ export function MagicLinkForm({email, onEmail}: SharedEmail): ReactElement {
                 />
             )}
             <Block>
-                <Text>We send you a link that signs you in. You can then set a new password under Account.</Text>
+                <Text>We mail you a link that signs you in. You can then set a new password.</Text>
                 <EmailField
                     control={form.control}
                     onEmail={onEmail}

@@ -28,7 +28,7 @@ export const Welcome: ScreenComponent<'SignIn/Welcome'> = ({reason}) => {
                         <Button title="New here? Sign up" kind="outline" onPress={() => setMode('signUp')} />
                         {offersLink && (
                             <Button
-                                title="No password? Get a magic link"
+                                title="Forgot password? Get a magic link"
                                 kind="clear"
                                 onPress={() => setMode('magicLink')}
                             />
