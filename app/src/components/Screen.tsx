@@ -25,7 +25,7 @@ export function Screen({footer, wide, children}: ScreenLayout): ReactElement {
                     <Notice
                         tone="warning"
                         icon="wifi"
-                        message="You are offline. Ordering and payment are off until you reconnect."
+                        message="You are offline. Nothing can be sent until you reconnect."
                     />
                 )}
                 <View style={[styles.content, !wide && styles.readable]}>{children}</View>

@@ -64,11 +64,12 @@ async function endSession(reason?: string): Promise<void> {
 
 /** After any kind of sign-in. A new token for the account that is open leaves its screens as they are. */
 export async function startSession(signedIn: SignedIn): Promise<void> {
-    await writeSignIn(signedIn);
+    const isRenewal = current?.profile.id === signedIn.profile.id;
     if (current) {
         revokeToken();
     }
-    return current?.profile.id === signedIn.profile.id ? adoptToken(signedIn) : openAccount(signedIn);
+    // The old token goes before anything is awaited, so that its refusal cannot end the new session.
+    await Promise.all([writeSignIn(signedIn), isRenewal ? adoptToken(signedIn) : openAccount(signedIn)]);
 }
 
 export async function updateProfile(profile: Profile): Promise<void> {

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useLayoutEffect, useState} from 'react';
 import {Navigation} from 'react-native-navigation';
 import {CANCEL_BUTTON, dismissModal} from './commands';
 import {confirm} from './overlays';
@@ -30,7 +30,8 @@ export function useCancelButton(componentId: string, hasUnsavedText = false): vo
 /** Covered screens and other tabs stay mounted, so mounting does not tell. */
 export function useIsVisible(componentId: string): boolean {
     const [isVisible, setIsVisible] = useState(false);
-    useEffect(() => {
+    // The first appearance comes before passive effects run.
+    useLayoutEffect(() => {
         const subscription = Navigation.events().registerComponentListener(
             {componentDidAppear: () => setIsVisible(true), componentDidDisappear: () => setIsVisible(false)},
             componentId,

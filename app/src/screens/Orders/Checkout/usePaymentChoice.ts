@@ -3,7 +3,7 @@ import {useState} from 'react';
 import type {CardForm} from '../../../services/cardForm';
 import {useCards} from '../../../services/cards';
 import {paymentStore} from '../../../services/payment';
-import {useBalance} from '../../../services/wallet';
+import {useWallet} from '../../../services/wallet';
 
 export interface PaymentChoice {
     /** 'wallet', a saved card's id, or 'new'. Null until the ways of paying are known. */
@@ -20,7 +20,8 @@ export interface PaymentChoice {
 
 /** Preselects the last way of paying, where it is still on offer. */
 export function usePaymentChoice(total: number, cardForm: CardForm): PaymentChoice {
-    const balance = useBalance();
+    const wallet = useWallet();
+    const balance = wallet.data?.balance_cents;
     const cards = useCards();
     const lastPaidWith = paymentStore.use(state => state.lastPaidWith);
     const [picked, select] = useState<string | null>(null);
@@ -29,7 +30,7 @@ export function usePaymentChoice(total: number, cardForm: CardForm): PaymentChoi
     const shortBy = Math.max(0, total - (balance ?? 0));
     const offered = [...(shortBy === 0 ? ['wallet'] : []), ...(cards.data ?? []).map(card => card.id), 'new'];
     const last = cards.data?.find(card => card.last4 === lastPaidWith)?.id ?? lastPaidWith;
-    const isKnown = !!picked || (balance !== undefined && !cards.isPending);
+    const isKnown = !!picked || !(wallet.isPending || cards.isPending);
     const selected = isKnown
         ? ([picked, last].find(choice => choice && offered.includes(choice)) ?? offered[0]!)
         : null;
