@@ -139,10 +139,11 @@ test('a customer whose search fails keeps their text, and retries', async () => 
 });
 
 test('a customer whose towns did not load retries from the picker', async () => {
-    network.dropReply('GET /service-area');
-    network.dropReply('GET /service-area');
+    network.holdReply('GET /service-area');
     await signIn();
     await tap('Choose a town instead');
+    await skipSeconds(15);
+    await see('The server took too long to answer.');
     await see('Use my location');
     await tap('Retry');
     await see('Pessac');
