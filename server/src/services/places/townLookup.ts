@@ -27,10 +27,10 @@ export function ownTownCode(name: string): string {
     return foldPlaceText(name).replaceAll(' ', '-');
 }
 
-/** Spreadsheets drop the leading zero of an INSEE code. An added town's name will do for its code. */
+/** Spreadsheets write an INSEE code as a number: 1053, 33 318. An added town's name will do for its code. */
 export function townWithCode(area: Area, typed: string): Town | undefined {
     const code = typed
-        .trim()
+        .replace(/\s|[.,]0+$/g, '')
         .toUpperCase()
         .replace(/^\d{4}$/, '0$&');
     return area.towns.get(ownTownCode(typed)) ?? area.towns.get(code) ?? townList().byCode.get(code);

@@ -37,9 +37,12 @@ function leadNeeded(best: Reading, rival: Reading): number {
     if (!best.exact || (place.district && rival.exact && rival.form !== Form.tail)) {
         return SURE_LEAD.whenMisspelt;
     }
-    // "Senon" may be meant for the covered Cenon, and "Clermont" for Clermont-Ferrand.
-    const isLikelier = !other.district && (other.covered || other.town.population > place.town.population);
-    return isLikelier && !place.covered ? SURE_LEAD.overLikelierPlace : SURE_LEAD.overHomonym;
+    // "Senon" may be meant for the covered Cenon, "Clermont" for Clermont-Ferrand, "Asnières" for a village.
+    const isPlausible =
+        other.covered ||
+        other.town.population > place.town.population ||
+        (best.form === Form.short && rival.form === Form.full);
+    return isPlausible && !other.district && !place.covered ? SURE_LEAD.overLikelyPlace : SURE_LEAD.overHomonym;
 }
 
 export function decide(readings: Reading[]): {match: GeocodeReply['match']; entries: Entry[]} {

@@ -87,7 +87,7 @@ export function readingsIn(gazetteer: Gazetteer, text: string): Reading[] {
     for (const {find, leastCost, maxSpans} of INEXACT_PASSES) {
         for (const span of likeliest.slice(0, maxSpans)) {
             const bestPossible = span.cost + leastCost - PROMINENCE.covered;
-            if (readings.every(({score}) => bestPossible - score < SURE_LEAD.overLikelierPlace)) {
+            if (readings.every(({score}) => bestPossible - score < SURE_LEAD.overLikelyPlace)) {
                 readings = readings.concat(believedReadings(span, find(gazetteer, span)));
             }
         }

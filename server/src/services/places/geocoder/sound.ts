@@ -12,7 +12,7 @@ const RULES: [RegExp, string][] = [
     [/(?<=[aeu])il(l+i?|$)|(?<=[ao])[yi](?=[aeo])|ll?[iy](?=[aeo])/g, 'Y'],
     [/y/g, 'i'],
     [/e?au(l(?=[tdx]))?/g, 'o'],
-    [/o[ia]|oua/g, 'Wa'],
+    [/o[ia]|oua(?!n)/g, 'Wa'],
     [/ou/g, 'U'],
     [/([ae]?i|u)[nm](?![aeiouUnmW])/g, 'I'],
     [/[ae][nm](?![aeiouUnmW])/g, 'A'],

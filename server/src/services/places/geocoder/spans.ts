@@ -41,10 +41,11 @@ function endOfTownName({shelves}: Gazetteer, texts: string[], start: number): nu
     return end;
 }
 
-/** "Rue Paul Bert" and "rue du Cheval Blanc", but not "rue Saint-Paul Tresses". */
+/** "Rue Paul Bert" and "rue du Cheval Blanc", but not "rue Saint-Paul Tresses" or "rue Vincent de Paul Tresses". */
 function endsStreetName(words: Word[], {start, end}: Range): boolean {
     const [earlier = '', before = ''] = [words[start - 2]?.text, words[start - 1]?.text];
-    const isCalledFor = SAINTS.has(before) || (STREET_NAME_OPENERS.has(before) && !STREET_NAME_OPENERS.has(earlier));
+    const isComplete = STREET_NAME_OPENERS.has(earlier) || (earlier === 'de' && words[start - 3]?.kind === 'plain');
+    const isCalledFor = SAINTS.has(before) || (STREET_NAME_OPENERS.has(before) && !isComplete);
     const isOneName = end - start === (SAINTS.has(words[start]!.text) ? 2 : 1);
     return isOneName && (isCalledFor || STREET_NAME_ENDINGS.has(words[start]!.text));
 }
@@ -86,10 +87,11 @@ export function spansOf(gazetteer: Gazetteer, words: Word[], clues: Clue[]): Spa
         if (words[start]!.street?.named === false) {
             endOfStreetName = Math.max(endOfStreetName, endOfTownName(gazetteer, texts, start));
         }
-        if (namesStreet(words, start) || (start < endOfStreetName && words[start]!.street)) {
+        if (namesStreet(words, start)) {
             continue;
         }
-        for (let end = start + 1; end <= Math.min(words.length, start + MAX_SPAN_WORDS); end++) {
+        const firstEnd = Math.max(start, words[start]!.street ? endOfStreetName : 0) + 1;
+        for (let end = firstEnd; end <= Math.min(words.length, start + MAX_SPAN_WORDS); end++) {
             const {attached, clues: about, cost} = surroundingsOf(words, clues, {start, end});
             const literal = isLiteral(words, clues, {start, end});
             const span = {start, end, words: texts.slice(start, end), attached, literal, clues: about, cost};

@@ -1,5 +1,5 @@
 import type {Clue} from './clues';
-import {ARTICLES, NEARNESS} from './vocabulary';
+import {ARTICLES, NEARNESS, SAINTS} from './vocabulary';
 import {CONTEXT_COST} from './weights';
 import {overlap, type Range, type Word} from './words';
 
@@ -39,12 +39,15 @@ function neighbour(words: Word[], from: number, step: 1 | -1): number | undefine
 
 function isOnlyNearby(words: Word[], start: number): boolean {
     const before = words.slice(Math.max(0, start - 2), start).findLast(({text}) => !/^d[eu]?s?$/.test(text));
-    return before !== undefined && NEARNESS.has(before.text);
+    return before !== undefined && before.kind !== 'plain' && NEARNESS.has(before.text);
 }
 
 function leftOverCost({kind, text}: Word, isJustBefore: boolean): number {
-    // The article counts, as "La Chapelle" is a longer name than "Chapelle".
-    if (kind === 'plain' || kind === 'streetType' || (isJustBefore && ARTICLES.has(text))) {
+    // These count only where they would lengthen the name: "La Chapelle", "Saint-Priest".
+    if (ARTICLES.has(text) || SAINTS.has(text)) {
+        return isJustBefore ? CONTEXT_COST.plainWord : 0;
+    }
+    if (kind === 'plain' || kind === 'streetType') {
         return CONTEXT_COST.plainWord;
     }
     return kind === 'filler' ? CONTEXT_COST.filler : 0;

@@ -13,7 +13,10 @@ export const STREET_TYPES = words(`
     rue r ruelle avenue av ave avenu avenus avn boulevard bd bld blvd boul bvd route rte chemin ch che chem allee allees
     all impasse imp place pl cours crs quai square sq passage voie sentier sente venelle traverse faubourg fbg fg
     promenade esplanade parvis chaussee montee rocade rondpoint mail cour clos cite villa residence res lotissement lotiss
-    hameau lieudit domaine immeuble batiment bat street road strasse`);
+    hameau lieudit domaine immeuble street road strasse`);
+
+/** The letter after one of these is no linking word: "bâtiment A". */
+export const BUILDINGS = words('bat batiment escalier entree');
 
 /** The number after one of these is no postcode. */
 export const POST_BOXES = words('bp cs tsa');
@@ -23,11 +26,12 @@ export const NEARNESS = words('pres proche cote vers autour environs banlieue ne
 
 /** They may stand beside a town's name and say nothing about which town it is. */
 export const FILLERS = new Set([
+    ...BUILDINGS,
     ...POST_BOXES,
     ...NEARNESS,
     ...words(`
     cedex cdx france fr fra metropolitaine bis ter quater er ere eme ieme em nd nde arrondissement arr arrt ardt
-    ii iii iv vi vii viii ix xi xii xiii xiv xv xvi xvii xviii xix xx appartement appt apt app etage escalier no numero
+    ii iii iv vi vii viii ix xi xii xiii xiv xv xvi xvii xviii xix xx appartement appt apt app etage no numero
     adresse cp code postal departement dept dpt ville commune centre quartier metropole sud est ouest
     je suis habite vis moi chez dans`),
 ]);

@@ -34,11 +34,12 @@ const FORM_COST: Record<Form, number> = {
     [Form.tail]: 7,
 };
 
-/** Low enough for a covered town's short name to outrank any outside town's full name. */
-const COVERED_SHORT_NAME_COST = 1.4;
+/** The short name of a covered town outranks any outside town's full name; that of a city, a village's. */
+const FAMILIAR_SHORT_NAME = {cost: 1.4, population: 30_000};
 
-export function formCost(form: Form, {covered, district}: Entry): number {
-    return form === Form.short && covered && !district ? COVERED_SHORT_NAME_COST : FORM_COST[form];
+export function formCost(form: Form, {town, district, covered}: Entry): number {
+    const isFamiliar = !district && (covered || town.population >= FAMILIAR_SHORT_NAME.population);
+    return form === Form.short && isFamiliar ? FAMILIAR_SHORT_NAME.cost : FORM_COST[form];
 }
 
 export const CONTEXT_COST = {
@@ -83,7 +84,7 @@ export const TOLERANCE_WHEN_CLUE_AGREES = 10;
 export const SURE_COST_PER_LETTER = 0.8;
 
 /** How far the best reading must lead another place's, for the geocoder to be sure. */
-export const SURE_LEAD = {overHomonym: 1, overLikelierPlace: 3.5, whenMisspelt: 4.5, overOtherWords: 6};
+export const SURE_LEAD = {overHomonym: 1, overLikelyPlace: 3.5, whenMisspelt: 4.5, overOtherWords: 6};
 
 /** Readings further than this behind the best are not offered. */
 export const OFFERED_WITHIN = 11;

@@ -1,5 +1,5 @@
 import {foldPlaceText} from '@click-collect/core/rules/placeText';
-import {FILLERS, LANDMARKS, LINKS, STREET_TYPES} from './vocabulary';
+import {BUILDINGS, FILLERS, LANDMARKS, LINKS, STREET_TYPES} from './vocabulary';
 
 export interface Word {
     text: string;
@@ -27,8 +27,12 @@ const MAX_WORDS = 48;
 const BREAK = /[,;:()[\]|\n]|\s[-–—/]/;
 
 function kindOf(text: string, before: Word | undefined): Word['kind'] {
+    if (text.length === 1 && BUILDINGS.has(before?.text ?? '')) {
+        return 'mark';
+    }
     if (LINKS.has(text)) {
-        return 'link';
+        // Without its accent, "près" cannot be told from the meadows of "rue des Prés".
+        return text === 'pres' && before?.kind === 'link' ? 'plain' : 'link';
     }
     // A letter after a word may begin the next one, as in "Vitry-le-F"; not so in "12 B".
     if (/^[a-z]$/.test(text) && (before?.kind === 'plain' || before?.kind === 'link')) {
