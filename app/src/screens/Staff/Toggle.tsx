@@ -1,7 +1,7 @@
-import {Switch, useTheme} from '@rneui/themed';
+import {useTheme} from '@rneui/themed';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, Switch} from 'react-native';
 import {showFailure} from '../../utils/navigation/overlays';
 
 interface Props {
@@ -19,7 +19,8 @@ export function Toggle({label, value, save}: Props): ReactElement {
             aria-label={label}
             value={isPending ? variables : value}
             onValueChange={wanted => mutate(wanted)}
-            color={colors.primary}
+            trackColor={{true: colors.primary, false: colors.outline}}
+            thumbColor={colors.onInfo}
             style={styles.toggle}
         />
     );

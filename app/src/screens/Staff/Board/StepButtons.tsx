@@ -28,6 +28,13 @@ export function StepButtons({order, now, position}: Props): ReactElement {
     }, [position]);
 
     const steps = allowedSteps(order, now);
+    if (steps.length === 0) {
+        return (
+            <Text variant="detail" color="muted">
+                Hand it over from the Collect tab.
+            </Text>
+        );
+    }
     return (
         <View style={styles.buttons}>
             {steps.map(step => (
@@ -42,11 +49,6 @@ export function StepButtons({order, now, position}: Props): ReactElement {
                     onPress={() => take(step)}
                 />
             ))}
-            {steps.length === 0 && (
-                <Text variant="detail" color="muted">
-                    Hand it over from the Collect tab.
-                </Text>
-            )}
         </View>
     );
 }

@@ -11,6 +11,8 @@ import {STATUS_NAMES} from '../../../services/orderWording';
 import {space} from '../../../styles/theme';
 import {OrderCard} from './OrderCard';
 
+const NO_ORDERS = <EmptyBox icon="bell" title="No open orders" message="A new order appears here, and rings." />;
+
 interface Props {
     orders: Order[];
     now: number;
@@ -48,7 +50,11 @@ export function Columns({orders, ...rest}: Props): ReactElement {
                 return (
                     <View key={status} style={styles.column}>
                         <SectionHeader title={`${STATUS_NAMES[status]} (${column.length})`} />
-                        <Cards orders={column} {...rest} />
+                        <Cards
+                            orders={column}
+                            empty={status === 'paid' && orders.length === 0 ? NO_ORDERS : undefined}
+                            {...rest}
+                        />
                     </View>
                 );
             })}
@@ -64,13 +70,7 @@ export function Queue({orders, ...rest}: Props): ReactElement {
     const showFirst = (): unknown => list.current?.scrollToItem({item: unanswered[0]!, animated: true});
     return (
         <View style={styles.queue}>
-            <Cards
-                ref={list}
-                orders={queue}
-                showsStatus
-                empty={<EmptyBox icon="bell" title="No open orders" message="A new order appears here, and rings." />}
-                {...rest}
-            />
+            <Cards ref={list} orders={queue} showsStatus empty={NO_ORDERS} {...rest} />
             {unanswered.length > 0 && (
                 <Notice
                     icon="bell"

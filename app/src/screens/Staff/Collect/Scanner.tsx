@@ -22,9 +22,12 @@ export function Scanner({isActive, onScan}: Props): ReactElement {
     const [isRefused, setIsRefused] = useState(false);
     const [hasFailed, setHasFailed] = useState(false);
 
-    const shouldAsk = isActive && !!device && !hasPermission && !isRefused;
+    // Once only: on Android the system's question itself hides the screen and shows it again.
+    const hasAsked = useRef(false);
+    const shouldAsk = isActive && !!device && !hasPermission;
     useEffect(() => {
-        if (shouldAsk) {
+        if (shouldAsk && !hasAsked.current) {
+            hasAsked.current = true;
             void requestPermission().then(granted => setIsRefused(!granted));
         }
     }, [shouldAsk, requestPermission]);

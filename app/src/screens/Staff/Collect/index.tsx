@@ -60,8 +60,7 @@ export const Collect: ScreenComponent<'Staff/Collect'> = ({componentId}) => {
                     autoCorrect={false}
                     enterKeyHint="go"
                     submitBehavior="submit"
-                    selectTextOnFocus
-                    format={typed => typed.replace(/\s/g, '')}
+                    format={typed => typed.replace(/\s/g, '').toUpperCase()}
                     onSubmitEditing={() => submitTyped()}
                     style={styles.code}
                 />
