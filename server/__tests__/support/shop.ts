@@ -26,10 +26,10 @@ export function refusal(status: number, code: string, message?: unknown) {
 }
 
 /** A restaurant with its staff and a customer, and the steps that they take. The usual order is one €12.50 pizza. */
-export async function openShop(server: Pick<Awaited<ReturnType<typeof startServer>>, 'context' | 'as'>, changes = {}) {
+export async function openShop(server: Awaited<ReturnType<typeof startServer>>, changes = {}) {
     const restaurant = await addRestaurant(server, changes);
-    const customer = await addCustomer(server as any);
-    const staff = await addStaff(server as any, restaurant.id);
+    const customer = await addCustomer(server);
+    const staff = await addStaff(server, restaurant.id);
     const request = (payment: object, fields = {}) => ({
         restaurant_id: restaurant.id,
         pickup_at: PICKUP,

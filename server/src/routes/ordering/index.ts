@@ -1,7 +1,8 @@
 import {startSweeper} from '../../services/orders/sweeper';
-import {openFeed} from '../../utils/live/open';
-import {openProvider, recordMoneyKind} from '../../utils/payments/open';
-import {invalid} from '../../utils/refusal';
+import {openMoneyContext} from '../../services/payments/context';
+import {isMissingReference} from '../../utils/database/errors';
+import {recordMoneyKind} from '../../utils/payments/open';
+import {invalid, Refusal} from '../../utils/refusal';
 import type {Routes} from '../plugin';
 import {liveRoutes} from './live';
 import {orderRoutes} from './orders';
@@ -15,12 +16,7 @@ export const orderingRoutes: Routes = async (app, options) => {
                 'or to "test", which moves no money and gives wallet credit away',
         );
     }
-    const context = {
-        ...options.context,
-        payments: await openProvider(options.context, settings.PAYMENTS),
-        feed: openFeed(options.context),
-        warn: (message: string) => app.log.warn(message),
-    };
+    const context = await openMoneyContext(options.context, settings.PAYMENTS, message => app.log.warn(message));
     await recordMoneyKind(db, settings.PAYMENTS);
 
     let stopSweeper: (() => Promise<void>) | undefined;
@@ -31,6 +27,10 @@ export const orderingRoutes: Routes = async (app, options) => {
     app.addHook('preClose', async () => stopSweeper?.());
     app.addHook('onClose', () => context.feed.close());
 
+    app.setErrorHandler(error => {
+        // The only row that can vanish under a payment is the caller's own profile.
+        throw isMissingReference(error) ? new Refusal('unauthorized', 'Please sign in') : error;
+    });
     for (const routes of [orderRoutes, walletRoutes, liveRoutes]) {
         await app.register(routes, {context});
     }

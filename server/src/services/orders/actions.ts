@@ -41,8 +41,8 @@ export async function applyAction(
     action: OrderAction,
     caller?: Caller,
 ): Promise<OrderRow> {
-    const changed = await changeOrder(context, order, current => {
-        if (!canApply(action, current.status, context.clock.now() - current.pickup_at)) {
+    const changed = await changeOrder(context, order, (current, now) => {
+        if (!canApply(action, current.status, now - current.pickup_at)) {
             throw cannotApply(action, current.status);
         }
         return {...transition(current, action), staffId: caller?.role === 'staff' ? caller.id : undefined};

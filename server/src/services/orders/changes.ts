@@ -28,30 +28,26 @@ export function announce({feed}: MoneyContext, order: OrderRow): void {
     feed.publish({audiences, message: {type: 'order', order_id: id, status, version}});
 }
 
-export async function recordEvent(
-    context: Context,
-    orderId: string,
-    action: OrderEvent,
-    staffId?: string,
-): Promise<void> {
-    await context.db
-        .insertInto('order_events')
-        .values({order_id: orderId, action, staff_id: staffId ?? null, created_at: context.clock.now()})
-        .execute();
-}
-
 /** Undefined when somebody else has changed the order since it was read. */
-async function write(context: Context, order: OrderRow, {set, event, staffId}: Change): Promise<OrderRow | undefined> {
+async function write(
+    context: Context,
+    order: OrderRow,
+    {set, event, staffId}: Change,
+    now: number,
+): Promise<OrderRow | undefined> {
     const {id, user_id, version, total_cents} = order;
     const written = await context.db
         .updateTable('orders')
-        .set({...set, version: version + 1, updated_at: context.clock.now()})
+        .set({...set, version: version + 1, updated_at: now})
         .where('id', '=', id)
         .where('version', '=', version)
         .returningAll()
         .executeTakeFirst();
     if (written && event) {
-        await recordEvent(context, id, event, staffId);
+        await context.db
+            .insertInto('order_events')
+            .values({order_id: id, action: event, staff_id: staffId, created_at: now})
+            .execute();
     }
     if (written && set.refund_status && order.payment_method === 'wallet') {
         await postToWallet(context, {user_id: user_id!, kind: 'refund', amount_cents: total_cents, order_id: id});
@@ -66,13 +62,14 @@ async function write(context: Context, order: OrderRow, {set, event, staffId}: C
 export async function changeOrder(
     context: MoneyContext,
     order: OrderRow,
-    decide: (current: OrderRow) => Change | undefined,
+    decide: (current: OrderRow, now: number) => Change | undefined,
 ): Promise<OrderRow> {
-    const change = decide(order);
+    const now = context.clock.now();
+    const change = decide(order, now);
     if (!change) {
         return order;
     }
-    const changed = await inTransaction(context, inside => write(inside, order, change));
+    const changed = await inTransaction(context, inside => write(inside, order, change, now));
     if (!changed) {
         return changeOrder(context, await readOrder(context, order.id), decide);
     }

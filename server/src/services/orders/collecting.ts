@@ -1,4 +1,5 @@
 import {HOUR, MINUTE} from '@click-collect/core/rules/durations';
+import {CODE_ALPHABET} from '@click-collect/core/rules/pickupCode';
 import type {Context} from '../../utils/context';
 import {Refusal} from '../../utils/refusal';
 import {USUAL_RATE_LIMIT} from '../../utils/settings';
@@ -6,7 +7,6 @@ import type {Caller} from '../accounts/sessions';
 import type {MoneyContext} from '../payments/context';
 import {countAttempt, forgiveAttempt, type Limit} from '../throttle';
 import {applyAction, cannotApply} from './actions';
-import {recordEvent} from './changes';
 import {IS_CLOSED, IS_OPEN, type OrderRow, reachedRestaurant, readOrderAs, selectOrders} from './records';
 
 const WRONG_CODES_A_MINUTE = 20;
@@ -20,6 +20,9 @@ function wrongCodeLimit({settings}: Context, staff: Caller): Limit {
 }
 
 async function findByCode({db, clock}: Context, staff: Caller, code: string): Promise<OrderRow | undefined> {
+    if ([...code].some(character => !CODE_ALPHABET.includes(character))) {
+        return undefined;
+    }
     const withCode = selectOrders(db)
         .where('pickup_code', '=', code)
         .where('orders.restaurant_id', '=', staff.restaurant_id);
@@ -48,6 +51,9 @@ export async function revealCode(context: Context, staff: Caller, orderId: strin
     if (status !== 'ready') {
         throw cannotApply('collect', status);
     }
-    await recordEvent(context, orderId, 'code_revealed', staff.id);
+    await context.db
+        .insertInto('order_events')
+        .values({order_id: orderId, action: 'code_revealed', staff_id: staff.id, created_at: context.clock.now()})
+        .execute();
     return pickup_code;
 }

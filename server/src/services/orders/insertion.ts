@@ -5,9 +5,8 @@ import {sql} from 'kysely';
 import {v7 as timeOrderedId} from 'uuid';
 import type {Context} from '../../utils/context';
 import {precompile} from '../../utils/database/precompile';
-import {IS_OPEN, type OrderRow} from './records';
+import {IS_OPEN, type StoredOrder} from './records';
 
-type StoredOrder = Omit<OrderRow, 'customer_name' | 'revision'>;
 type Draft = Omit<StoredOrder, 'seq' | 'number'>;
 
 /** The order takes the first of three random numbers that is free, so that no counter makes orders queue. */

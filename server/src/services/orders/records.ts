@@ -9,8 +9,10 @@ import {notFound} from '../../utils/refusal';
 import type {Caller} from '../accounts/sessions';
 import {catalogueAt} from '../catalogue/reading';
 
+export type StoredOrder = Selectable<Tables['orders']>;
+
 /** With the customer's name, and the revision of the restaurant. */
-export type OrderRow = Selectable<Tables['orders']> & {customer_name: string | null; revision: number};
+export type OrderRow = StoredOrder & {customer_name: string | null; revision: number};
 
 /** Literals, because a partial index is used only where the SQL itself states its condition. */
 export const IS_OPEN = sql<boolean>`open = 1`;
@@ -39,7 +41,7 @@ export async function readOrder({db}: Context, id: string): Promise<OrderRow> {
 }
 
 /** A restaurant never learns of an order that was not paid in time. */
-export function reachedRestaurant({status, cancel_reason}: Pick<OrderRow, 'status' | 'cancel_reason'>): boolean {
+export function reachedRestaurant({status, cancel_reason}: StoredOrder): boolean {
     return status !== 'pending_payment' && cancel_reason !== 'declined' && cancel_reason !== 'unpaid';
 }
 

@@ -63,10 +63,8 @@ const unknownCharges = orderSweep(
 const unacceptedOrders = orderSweep(
     ({clock}) => sql`status = 'paid' and pickup_at <= ${clock.now() - TRANSITIONS.lapse.afterPickupMs!}`,
     (context, order) =>
-        changeOrder(context, order, current =>
-            canApply('lapse', current.status, context.clock.now() - current.pickup_at)
-                ? transition(current, 'lapse')
-                : undefined,
+        changeOrder(context, order, (current, now) =>
+            canApply('lapse', current.status, now - current.pickup_at) ? transition(current, 'lapse') : undefined,
         ),
 );
 

@@ -48,12 +48,11 @@ function changeFor(order: OrderRow, charge: Charge | null | undefined, now: numb
 export async function chargeOrder(context: MoneyContext, order: OrderRow, card: ChargedCard): Promise<OrderRow> {
     const request = {key: order.id, amount_cents: order.total_cents, card};
     const charge = await askProvider(context, provider => provider.charge(request));
-    return changeOrder(context, order, current => changeFor(current, charge, context.clock.now()));
+    return changeOrder(context, order, (current, now) => changeFor(current, charge, now));
 }
 
 /** Brings an order in line with what the provider knows of its charge. */
 export async function reconcileCharge(context: MoneyContext, order: OrderRow): Promise<OrderRow> {
-    const askedAt = context.clock.now();
     const charge = await askProvider(context, provider => provider.findCharge(order.id));
-    return payRefund(context, await changeOrder(context, order, current => changeFor(current, charge, askedAt)));
+    return payRefund(context, await changeOrder(context, order, (current, now) => changeFor(current, charge, now)));
 }

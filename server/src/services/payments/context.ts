@@ -1,6 +1,8 @@
 import {SECOND} from '@click-collect/core/rules/durations';
 import type {Context} from '../../utils/context';
 import type {Feed} from '../../utils/live/feed';
+import {openFeed} from '../../utils/live/open';
+import {openProvider} from '../../utils/payments/open';
 import type {PaymentProvider} from '../../utils/payments/provider';
 
 /** Short enough for a payment to be answered within 5 seconds. */
@@ -11,6 +13,14 @@ export interface MoneyContext extends Context {
     payments: PaymentProvider;
     feed: Feed;
     warn(message: string): void;
+}
+
+export async function openMoneyContext(
+    context: Context,
+    provider: string,
+    warn: MoneyContext['warn'],
+): Promise<MoneyContext> {
+    return {...context, payments: await openProvider(context, provider), feed: openFeed(context), warn};
 }
 
 /** Undefined when the provider fails or is slow: the call may or may not have had its effect. Never in a transaction. */

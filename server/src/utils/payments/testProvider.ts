@@ -77,7 +77,6 @@ export class TestProvider implements PaymentProvider {
             brand: BRANDS[number.charAt(0)] ?? 'Card',
             last4: number.slice(-4),
             declined: good ? 0 : 1,
-            // No wait stays 0, so that the answer holds in a process whose clock is behind.
             answer_at: wait && now + wait,
         };
     }
@@ -97,13 +96,22 @@ export class TestProvider implements PaymentProvider {
         };
     }
 
-    private find(kind: Entry['kind'], key: string): Promise<Entry | undefined> {
-        return this.context.db
+    /** An answer once given stands, also in a process whose clock is behind. */
+    private async find(kind: Entry['kind'], key: string): Promise<Entry | undefined> {
+        const {db} = this.context;
+        const entry = await db
             .selectFrom('test_provider_books')
             .selectAll()
-            .where('kind', '=', kind)
-            .where('key', '=', key)
+            .where(eb => eb.and({kind, key}))
             .executeTakeFirst();
+        if (entry?.answer_at && this.outcomeOf(entry) !== 'pending') {
+            await db
+                .updateTable('test_provider_books')
+                .set({answer_at: 0})
+                .where(eb => eb.and({kind, key}))
+                .execute();
+        }
+        return entry;
     }
 
     /** Gives the first entry made under the key. */

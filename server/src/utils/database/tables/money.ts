@@ -85,7 +85,7 @@ export interface MoneyTables {
         brand: string;
         last4: string;
         declined: number;
-        /** Null for never. */
+        /** 0 once answered, and null for never. */
         answer_at: number | null;
     };
 }

@@ -1,0 +1,71 @@
+import {sql} from 'kysely';
+import {applyAction} from '../../src/services/orders/actions';
+import {readOrder} from '../../src/services/orders/records';
+import {listenLive, openSocket} from '../support/live';
+import {backOffice, shopForEachTest, until} from '../support/money';
+import {startServer} from '../support/server';
+import {byCard, CARDS, openShop} from '../support/shop';
+import {ON_POSTGRES} from '../support/stores';
+
+const shop = shopForEachTest();
+const listen = (device: typeof shop.customer) => listenLive(shop.server.url, device);
+
+test('a customer and the staff hear of each step of their own orders, and of no other', async () => {
+    const [customer, staff] = [await listen(shop.customer), await listen(shop.staff)];
+    await (await openShop(shop.server)).order(byCard(), 'accepted');
+    await shop.pay(byCard(CARDS.declined));
+    const {id} = await shop.order(byCard(), 'accepted');
+    await shop.customer.post(`/orders/${id}/cancel`);
+    await shop.move(id, 'preparing');
+    await until(() => [customer, staff].every(live => live.statuses().includes('preparing')));
+    expect(staff.heard[0]).toEqual({type: 'resync'});
+    expect(staff.heard).toContainEqual({type: 'order', order_id: id, status: 'preparing', version: 4});
+    expect(staff.statuses()).toEqual(['paid', 'accepted', 'preparing']);
+    expect(customer.statuses()).toEqual(['pending_payment', 'cancelled', 'pending_payment', ...staff.statuses()]);
+});
+
+test.each([
+    ['sign out', () => shop.staff.post('/auth/logout')],
+    ['give up push', () => shop.staff.put('/me/push-token', {push_token: null})],
+])('staff who %s hear nothing more', async (_, leave) => {
+    const live = await listen(shop.staff);
+    await leave();
+    await shop.order();
+    expect(await live.closed).toBe(1008);
+    expect(live.statuses()).toEqual([]);
+});
+
+test.each([
+    ['an unknown token', () => JSON.stringify({token: 'unknown', push_token: 'mine'})],
+    ['another push token', () => JSON.stringify({token: shop.customer.token, push_token: 'other'})],
+    ['no JSON', () => 'hello'],
+    ['too much', () => JSON.stringify({token: shop.customer.token, push_token: 'mine', more: 'x'.repeat(9000)})],
+])('a hello with %s closes the socket', async (_, hello) => {
+    await shop.customer.put('/me/push-token', {push_token: 'mine'});
+    const live = await openSocket(shop.server.url);
+    live.socket.send(hello());
+    await live.closed;
+    expect(live.heard).toEqual([]);
+});
+
+test('a customer learns of a change made in another process', async () => {
+    const {id} = await shop.order();
+    const live = await listen(shop.customer);
+    const other = await startServer({DATABASE_URL: shop.context.settings.DATABASE_URL});
+    const {context} = await backOffice(other.context);
+    await applyAction(context, await readOrder(context, id), 'overrule');
+    await until(() => live.heard.length > 1);
+    expect(live.heard[1]).toMatchObject(ON_POSTGRES ? {order_id: id, status: 'cancelled'} : {type: 'resync'});
+    await context.feed.close();
+    await other.stop();
+});
+
+if (ON_POSTGRES) {
+    test('a customer is told to look again after the server has lost its listening connection', async () => {
+        const live = await listen(shop.customer);
+        await sql`select pg_terminate_backend(pid) from pg_stat_activity
+            where datname = current_database() and query like 'listen %'`.execute(shop.context.db);
+        await until(() => live.heard.length > 1);
+        expect(live.heard).toEqual([{type: 'resync'}, {type: 'resync'}]);
+    });
+}

@@ -1,0 +1,141 @@
+import {wallet as walletSchema} from '@click-collect/core/entities/wallet';
+import {MINUTE, SECOND} from '@click-collect/core/rules/durations';
+import {lose, shopForEachTest, statusesOf, times} from '../support/money';
+import {addCustomer} from '../support/seed';
+import {byCard, CARDS, openShop, refusal, WALLET} from '../support/shop';
+
+const shop = shopForEachTest();
+const UNCONFIRMED = refusal(402, 'payment_unconfirmed');
+
+const withdraw = (card = CARDS.good, key = 'once') =>
+    shop.customer.post('/wallet/withdraw', {card}, {'idempotency-key': key});
+const history = async () =>
+    (await shop.customer.get('/wallet')).body.transactions.map((entry: any) => entry.amount_cents);
+const unsettled = async () => (await shop.customer.delete('/me')).body?.error.details.unsettled;
+
+describe('a top-up', () => {
+    test('is credited once, to one account, however often it is sent', async () => {
+        expect(statusesOf(await times(5, () => shop.topUp(2000, 'local-2000-twice')))).toEqual([
+            200, 200, 200, 200, 200,
+        ]);
+        expect(await history()).toEqual([2000]);
+        const other = await addCustomer(shop.server);
+        expect(await other.post('/wallet/topup', {amount_cents: 2000, ref: 'local-2000-twice'})).toMatchObject(
+            UNCONFIRMED,
+        );
+        expect(await shop.topUp(5000, 'local-2000-twice')).toMatchObject(UNCONFIRMED);
+    });
+
+    test.each(['local-1000-x', 'local-2000-', 'local-02000-x', 'store-2000-x'])(
+        'of €20 under %s is refused',
+        async ref => {
+            expect(await shop.topUp(2000, ref)).toMatchObject(UNCONFIRMED);
+            expect(await shop.balance()).toBe(0);
+        },
+    );
+
+    test('that cannot be checked can be sent again', async () => {
+        const outage = lose('request', 'verifyPurchase');
+        expect((await shop.topUp(1000, 'local-1000-later')).status).toBe(500);
+        outage.mockRestore();
+        expect((await shop.topUp(1000, 'local-1000-later')).body.balance_cents).toBe(1000);
+    });
+
+    test('heads a history that is paged', async () => {
+        for (const cents of [1000, 2000, 5000]) {
+            await shop.topUp(cents);
+        }
+        const first = walletSchema.parse((await shop.customer.get('/wallet?limit=2')).body);
+        expect(first).toMatchObject({balance_cents: 8000, transactions: [{amount_cents: 5000}, {amount_cents: 2000}]});
+        const {body} = await shop.customer.get(`/wallet?limit=2&cursor=${first.next_cursor}`);
+        expect(body).toMatchObject({transactions: [{amount_cents: 1000}], next_cursor: null});
+    });
+});
+
+describe('a customer who withdraws', () => {
+    beforeEach(() => shop.topUp(2000));
+
+    test('is paid the whole balance once', async () => {
+        expect(statusesOf(await times(4, at => withdraw(CARDS.good, at < 3 ? 'once' : 'other')))).toEqual([
+            200, 200, 200, 200,
+        ]);
+        expect(await history()).toEqual([-2000, 2000]);
+    });
+
+    test('with an old key takes no later top-up', async () => {
+        await withdraw();
+        await shop.topUp(1000);
+        expect((await withdraw()).body.balance_cents).toBe(1000);
+    });
+
+    test('while paying never spends the same money twice', async () => {
+        const [paid] = await Promise.all([shop.pay(WALLET), withdraw()]);
+        expect((await history()).sort()).toEqual(paid.status === 201 ? [-1250, -750, 2000] : [-2000, 2000]);
+    });
+
+    test('to a refused card keeps the balance', async () => {
+        expect(await withdraw(CARDS.declined)).toMatchObject(refusal(402, 'card_declined'));
+        expect(await history()).toEqual([2000]);
+    });
+
+    test('is credited back when the payout fails', async () => {
+        const {body} = await shop.customer.post('/cards', {card: CARDS.good});
+        const {db} = shop.context;
+        await db.updateTable('cards').set({token: 'test-4242-12-2026'}).where('id', '=', body.id).execute();
+        const replies = await times(2, () =>
+            shop.customer.post('/wallet/withdraw', {card_id: body.id}, {'idempotency-key': 'once'}),
+        );
+        expect(statusesOf(replies)).toEqual([402, 402]);
+        expect(await history()).toEqual([2000, -2000, 2000]);
+    });
+
+    test.each(['request', 'reply'] as const)('is paid by the sweep when the %s is lost', async what => {
+        const outage = lose(what, 'payOut');
+        expect((await withdraw(CARDS.slow)).body.balance_cents).toBe(0);
+        outage.mockRestore();
+        await shop.sweep();
+        expect(await unsettled()).toEqual(['pending_refund']);
+        shop.server.clock.advance(20 * SECOND);
+        await shop.sweep();
+        expect((await shop.customer.delete('/me')).status).toBe(204);
+    });
+
+    test('or deletes the account needs a fresh sign-in', async () => {
+        shop.server.clock.advance(10 * MINUTE);
+        expect(await withdraw()).toMatchObject(refusal(403, 'sign_in_again'));
+        expect(await shop.customer.delete('/me')).toMatchObject(refusal(403, 'sign_in_again'));
+    });
+});
+
+describe('a customer who deletes the account', () => {
+    test('is told what to settle, and then leaves only anonymous orders', async () => {
+        await shop.topUp(2000);
+        const {id} = await shop.order(byCard(CARDS.good, true));
+        expect(await unsettled()).toEqual(['open_order', 'balance']);
+        const outage = lose('request', 'refund');
+        await shop.customer.post(`/orders/${id}/cancel`);
+        await withdraw();
+        expect(await unsettled()).toEqual(['pending_refund']);
+        expect((await shop.customer.get('/me')).body.email).toBe(shop.customer.email);
+        outage.mockRestore();
+        await shop.sweep();
+        expect((await shop.customer.delete('/me')).status).toBe(204);
+        expect((await shop.customer.get('/wallet')).status).toBe(401);
+        expect((await shop.staff.get(`/orders/${id}`)).body).toMatchObject({
+            user_id: null,
+            customer_name: null,
+            card: null,
+        });
+        expect(
+            await shop.context.db.selectFrom('cards').selectAll().where('user_id', '=', shop.customer.id).execute(),
+        ).toEqual([]);
+    });
+
+    test('while paying or topping up on another device does one or the other', async () => {
+        await times(16, async at => {
+            const {customer, pay, topUp} = await openShop(shop.server);
+            const [deleted, paid] = await Promise.all([customer.delete('/me'), at % 2 ? pay(byCard()) : topUp()]);
+            expect(['204 401', '409 200', '409 201']).toContain(`${deleted.status} ${paid.status}`);
+        });
+    });
+});

@@ -1,0 +1,79 @@
+import {setTimeout as delay} from 'node:timers/promises';
+import {audit} from '../../src/services/audit/audit';
+import {SWEEPS} from '../../src/services/orders/sweeps';
+import {openMoneyContext} from '../../src/services/payments/context';
+import type {Context} from '../../src/utils/context';
+import type {PaymentProvider} from '../../src/utils/payments/provider';
+import {TestProvider} from '../../src/utils/payments/testProvider';
+import {NOON, startServer} from './server';
+import {openShop} from './shop';
+
+/** What another process on the same database can do. */
+export async function backOffice(plain: Context) {
+    const context = await openMoneyContext(plain, 'test', () => undefined);
+    return {
+        context,
+        /** Runs the sweeps now, beside the server's own. */
+        async sweep() {
+            for (const sweep of SWEEPS) {
+                await sweep(context);
+            }
+        },
+        problems: async () => (await audit(context)).problems,
+        /** What the provider has moved under a key, such as `['charge 1250']`. */
+        moved: async (key: string) =>
+            (await context.payments.listMovements())
+                .filter(movement => movement.key === key)
+                .map(({kind, amount_cents}) => `${kind} ${amount_cents}`)
+                .sort(),
+    };
+}
+
+/** Until the mock is restored, calls fail before they reach the provider, or after it has acted. */
+export function lose(what: 'request' | 'reply', method: keyof PaymentProvider) {
+    const real: any = TestProvider.prototype[method];
+    return jest.spyOn(TestProvider.prototype, method).mockImplementation(async function (
+        this: unknown,
+        ...args: unknown[]
+    ) {
+        if (what === 'reply') {
+            await real.apply(this, args);
+        }
+        throw new Error('connection reset');
+    } as any);
+}
+
+/** One server for the file, a new shop at noon for each test, and a clean audit after each. */
+export function shopForEachTest(environment = {}) {
+    const world = {} as {server: Awaited<ReturnType<typeof startServer>>} & Awaited<ReturnType<typeof backOffice>> &
+        Awaited<ReturnType<typeof openShop>>;
+    beforeAll(async () => {
+        const server = await startServer(environment);
+        Object.assign(world, {server}, await backOffice(server.context));
+    });
+    beforeEach(async () => {
+        world.server.clock.set(NOON);
+        Object.assign(world, await openShop(world.server));
+    });
+    afterEach(async () => {
+        jest.restoreAllMocks();
+        expect(await world.problems()).toEqual([]);
+    });
+    afterAll(async () => {
+        await world.context.feed.close();
+        await world.server.stop();
+    });
+    return world;
+}
+
+/** Waits for a condition; the test's own time-out ends the wait. */
+export async function until(condition: () => unknown) {
+    while (!(await condition())) {
+        await delay(25, undefined, {ref: false});
+    }
+}
+
+export const times = <T>(count: number, make: (at: number) => Promise<T>) =>
+    Promise.all(Array.from({length: count}, (_, at) => make(at)));
+
+export const statusesOf = (replies: {status: number}[]) => replies.map(reply => reply.status).sort();
