@@ -41,6 +41,7 @@ test('a customer in a covered town with no partner in range is told both things,
         NOT_AVAILABLE,
         'Covered towns, nearest first',
     ]);
+    await seeNo('0 m');
     await tap('Change location');
     await see('Choose a town');
     await tap('Bordeaux');

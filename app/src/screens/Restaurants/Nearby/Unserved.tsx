@@ -51,7 +51,8 @@ export function Unserved(props: Props): ReactElement {
         <Loaded query={towns}>
             {all => (
                 <FlashList<{item: CoveredTown; km?: number}>
-                    data={from ? nearestFirst(from, all) : all.map(item => ({item}))}
+                    // A tap on the chosen town itself would lead nowhere.
+                    data={from ? nearestFirst(from, all).filter(({km}) => km > 0) : all.map(item => ({item}))}
                     keyExtractor={({item}) => item.code}
                     renderItem={({item: {item, km}}) => (
                         <TownRow town={item} km={km} onPress={() => savePlace(placeOfTown(item))} />
