@@ -67,6 +67,7 @@ test('names stay text in the console', async () => {
 test.each([
     [['menu', 'import', 'absent.csv'], {}, 'absent.csv: no such file'],
     [['staff', 'remove', 'nobody@test.example'], {}, 'No such staff account'],
+    [['restaurant', 'list'], {DATABASE_URL: 'mysql://me@db/orders'}, 'DATABASE_URL: Expected'],
     [['serve'], {}, 'PAYMENTS'],
     [['serve'], {PAYMENTS: 'test', TRUST_PROXY: 'true'}, 'TRUST_PROXY'],
 ])('%j with %j fails and says why', async (args, environment, cause) => {

@@ -8,7 +8,10 @@ const settings = z
     .object({
         PORT: z.coerce.number('Expected a port number').int().min(0).max(65_535).default(3000),
         HOST: z.string().default('127.0.0.1'),
-        DATABASE_URL: z.string().default('data/click-collect.sqlite'),
+        DATABASE_URL: z
+            .string()
+            .regex(/^postgres(ql)?:\/\/|^(?![\w+]{2,}:)/, "Expected a file's path, :memory: or postgres://…")
+            .default('data/click-collect.sqlite'),
         PAYMENTS: z.string().optional(),
         CLOCK: instant.transform(text => Date.parse(text)).optional(),
         SMTP_URL: z.url({protocol: /^smtps?$/, error: 'Expected smtp://… or smtps://…'}).optional(),

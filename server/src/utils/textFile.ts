@@ -9,7 +9,7 @@ const MAX_FILE_MB = 20;
 export async function readTextFile(file: string): Promise<string> {
     const stats = await stat(file).catch(() => undefined);
     if (!stats?.isFile()) {
-        throw invalid(`${file}: no such file`);
+        throw invalid(`${file}: ${stats ? 'not a regular file' : 'no such file'}`);
     }
     if (stats.size > MAX_FILE_MB * 2 ** 20) {
         throw invalid(`${file}: the file is too large; the limit is ${MAX_FILE_MB} MB`);

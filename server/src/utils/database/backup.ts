@@ -1,10 +1,10 @@
-import {existsSync, rmSync, writeFileSync} from 'node:fs';
+import {existsSync, mkdirSync, rmSync} from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {invalid} from '../refusal';
 import {isPostgresUrl} from './postgres';
 
-/** The copy is one file, for its owner's eyes only. Nothing is overwritten. */
+/** The copy is one file. Nothing is overwritten. */
 export function backUpDatabase(url: string, file: string): void {
     if (isPostgresUrl(url)) {
         throw invalid('backup is for a SQLite file. Back up PostgreSQL with pg_dump');
@@ -15,12 +15,12 @@ export function backUpDatabase(url: string, file: string): void {
     if (existsSync(file)) {
         throw invalid(`${file} already exists. Choose a new name`);
     }
+    mkdirSync(path.dirname(file), {recursive: true});
     const source = new Sqlite(url, {readonly: true});
-    writeFileSync(file, '', {flag: 'wx', mode: 0o600});
     try {
         source.prepare('vacuum into ?').run(path.resolve(file));
     } catch (error) {
-        rmSync(file);
+        rmSync(file, {force: true});
         throw error;
     } finally {
         source.close();
