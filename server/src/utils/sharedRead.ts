@@ -1,16 +1,16 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Context} from './context';
 
-type Read<T> = (context: Context, key: string) => Promise<T>;
+type Read<T, Key> = (context: Context, key: Key) => Promise<T>;
 
 /**
  * Lets the requests of one turn of the event loop share one read of each key. The read starts after they have all
  * arrived, so unlike a cache it is never stale.
  */
-export function sharedRead<T>(read: Read<T>): Read<T> {
-    const waiting = new WeakMap<Context, Map<string, Promise<T>>>();
+export function sharedRead<T, Key>(read: Read<T, Key>): Read<T, Key> {
+    const waiting = new WeakMap<Context, Map<Key, Promise<T>>>();
     return (context, key) => {
-        const reads = waiting.get(context) ?? new Map<string, Promise<T>>();
+        const reads = waiting.get(context) ?? new Map<Key, Promise<T>>();
         let result = reads.get(key);
         if (!result) {
             result = nextTurn().then(() => {

@@ -6,42 +6,23 @@ import {SECOND} from '@click-collect/core/rules/durations';
 import {offeredSlots} from '@click-collect/core/rules/slots';
 import {formatInstant} from '@click-collect/core/rules/zones';
 import type {Context} from '../../utils/context';
-import {precompile} from '../../utils/database/precompile';
-import type {Database} from '../../utils/database/tables';
 import {notFound} from '../../utils/refusal';
-import {sharedRead} from '../../utils/sharedRead';
 import type {Caller} from '../accounts/sessions';
 import {isCovered} from '../places/coverage';
-import {type Catalogue, findCatalogue, restaurantAt, restaurantFromRow, type StoredRestaurant} from './reading';
-
-const selectRevisions = precompile(db => db.selectFrom('restaurants').select(db.fn.sum<number>('revision').as('sum')));
-
-const directories = new WeakMap<Database, {revisions: number; restaurants: StoredRestaurant[]}>();
-
-/** Revisions only rise and restaurants are never deleted, so the sum of the revisions tells whether any has changed. */
-async function activeRestaurants({db}: Context): Promise<StoredRestaurant[]> {
-    const revisions = (await selectRevisions(db, {}))[0]!.sum;
-    let directory = directories.get(db);
-    if (directory?.revisions !== revisions) {
-        const rows = await db.selectFrom('restaurants').selectAll().where('active', '=', 1).orderBy('ref').execute();
-        directory = {revisions, restaurants: rows.map(restaurantFromRow)};
-        directories.set(db, directory);
-    }
-    return directory.restaurants;
-}
+import {currentDirectory} from './directory';
+import {type Catalogue, catalogueAt, restaurantAt} from './reading';
 
 export async function nearbyRestaurants(context: Context, from: Point, radiusKm: number): Promise<NearbyReply> {
     const covered = await isCovered(context, from);
-    const nearby = covered ? nearestFirst(from, await activeRestaurants(context), radiusKm) : [];
+    const nearby = covered ? nearestFirst(from, (await currentDirectory(context)).active, radiusKm) : [];
     const now = context.clock.now();
     return {covered, restaurants: nearby.map(({item}) => restaurantAt(item, now))};
 }
 
-const currentCatalogue = sharedRead(findCatalogue);
-
 /** An inactive restaurant exists only for its own staff. */
 export async function visibleCatalogue(context: Context, caller: Caller, restaurantId: string): Promise<Catalogue> {
-    const catalogue = await currentCatalogue(context, restaurantId);
+    const revision = (await currentDirectory(context)).revisions.get(restaurantId);
+    const catalogue = revision && (await catalogueAt(context, restaurantId, revision));
     if (!catalogue || !(catalogue.restaurant.active || caller.restaurant_id === restaurantId)) {
         throw notFound('restaurant');
     }
