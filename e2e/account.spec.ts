@@ -34,7 +34,7 @@ test('a newcomer signs up, tops up, saves a card, takes the money back and delet
     await fill('Expiry', '1240');
     await fill('Security code', '123');
     await check('Visa');
-    await tap('Save card');
+    await tap('Save');
     await check('Visa •••• 4242');
     await tap('Back');
 

@@ -6,17 +6,17 @@ test('a customer corrects a card, saves it and removes it, and its number is kep
     await tap('Saved cards');
     await tap('Add a card');
     await typeCard('4242424242424241');
-    await tap('Save card');
+    await tap('Save');
     await see('Check the card number');
     await typeCard('4000000000000002');
-    await tap('Save card');
+    await tap('Save');
     await see(/The card was declined/);
     await tap('Cancel');
     await tap('Keep editing');
     expect(field('Card number')).toHaveDisplayValue('4000 0000 0000 0002');
 
     await typeCard('5555555555554444');
-    await tap('Save card');
+    await tap('Save');
     await see('Expires 12/2040');
     const {queryClient} = require('../../src/utils/queryClient');
     const cached = [...queryClient.getQueryCache().getAll(), ...queryClient.getMutationCache().getAll()];

@@ -1,8 +1,7 @@
 import {type Profile, profile as profileEntity, type SignedIn} from '@click-collect/core/entities/account';
-import {Navigation} from 'react-native-navigation';
 import {eraseAccountStores} from '../utils/accountStore';
 import {api, nothing, setBearer} from '../utils/http';
-import {hideToast} from '../utils/navigation/overlays';
+import {dismissOverlays} from '../utils/navigation/overlays';
 import {showCustomerRoot, showScreenAsRoot, showStaffRoot} from '../utils/navigation/roots';
 import {socketPushChannel} from '../utils/pushChannel';
 import {eraseQueryCache, openQueryCache} from '../utils/queryClient';
@@ -56,8 +55,7 @@ async function openAccount(signedIn: SignedIn): Promise<void> {
 
 async function endSession(reason?: string): Promise<void> {
     closeAccount();
-    hideToast();
-    void Navigation.dismissAllOverlays();
+    dismissOverlays();
     await eraseSignIn();
     await showScreenAsRoot('SignIn/Welcome', {reason});
 }

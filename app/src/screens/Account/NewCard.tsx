@@ -1,27 +1,18 @@
-import {Block} from '../../components/Block';
 import {CardFields} from '../../components/CardFields';
-import {FormScreen} from '../../components/FormScreen';
-import {SubmitButton} from '../../components/SubmitButton';
+import {EditModal} from '../../components/EditModal';
 import {TestPaymentsNotice} from '../../components/TestPaymentsNotice';
-import {useSubmit} from '../../components/useSubmit';
 import {useCardForm} from '../../services/cardForm';
 import {saveCard} from '../../services/cards';
-import {dismissModal, titled} from '../../utils/navigation/commands';
-import {useCancelButton} from '../../utils/navigation/hooks';
+import {titled} from '../../utils/navigation/commands';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
 
 export const NewCard: ScreenComponent<'Account/NewCard'> = ({componentId}) => {
     const form = useCardForm();
-    const submission = useSubmit(form, card => saveCard(card).then(() => dismissModal(componentId)));
-    useCancelButton(componentId, form.formState.isDirty);
     return (
-        <FormScreen>
+        <EditModal componentId={componentId} form={form} save={saveCard}>
             <TestPaymentsNotice />
             <CardFields form={form} />
-            <Block plain>
-                <SubmitButton title="Save card" {...submission} />
-            </Block>
-        </FormScreen>
+        </EditModal>
     );
 };
 

@@ -5,6 +5,7 @@ import {Navigation} from 'react-native-navigation';
 import {Block} from '../../components/Block';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
+import {useHasSettled} from '../../components/useHasSettled';
 import {size, space} from '../../styles/theme';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
 
@@ -17,6 +18,7 @@ export const Dialog: ScreenComponent<'Overlays/Dialog'> = ({
     onAnswer,
 }) => {
     const styles = useStyles();
+    const hasSettled = useHasSettled();
 
     function answer(index: number | null): void {
         void Navigation.dismissOverlay(componentId);
@@ -45,6 +47,7 @@ export const Dialog: ScreenComponent<'Overlays/Dialog'> = ({
                             title={label}
                             kind={choices.length > 1 ? 'outline' : 'solid'}
                             destructive={destructive}
+                            disabled={!hasSettled}
                             onPress={() => answer(index)}
                         />
                     ))}

@@ -6,7 +6,7 @@ import {FormField} from '../../components/FormField';
 import {removeCategory, saveCategory} from '../../services/menuEditing';
 import {titled} from '../../utils/navigation/commands';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
-import {EditModal} from './EditModal';
+import {EditModal} from '../../components/EditModal';
 
 export const CategoryForm: ScreenComponent<'Staff/CategoryForm'> = ({componentId, category}) => {
     const form = useForm({resolver: zodResolver(categoryDraft), defaultValues: {name: category?.name ?? ''}});

@@ -1,7 +1,8 @@
 import {useTheme} from '@rneui/themed';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {StyleSheet, Switch} from 'react-native';
+import {Pressable, StyleSheet, Switch, View} from 'react-native';
+import {size} from '../../styles/theme';
 import {showFailure} from '../../utils/navigation/overlays';
 
 interface Props {
@@ -14,16 +15,21 @@ interface Props {
 export function Toggle({label, value, save}: Props): ReactElement {
     const {colors} = useTheme().theme;
     const {mutate, isPending, variables} = useMutation({scope: {id: label}, mutationFn: save, onError: showFailure});
+    const isOn = isPending ? variables : value;
     return (
-        <Switch
-            aria-label={label}
-            value={isPending ? variables : value}
-            onValueChange={wanted => mutate(wanted)}
-            trackColor={{true: colors.primary, false: colors.outline}}
-            thumbColor={colors.onInfo}
-            style={styles.toggle}
-        />
+        <View style={styles.target}>
+            {/* A platform's switch is smaller than a thumb, so the space around it answers too. */}
+            <Pressable aria-hidden focusable={false} onPress={() => mutate(!isOn)} style={StyleSheet.absoluteFill} />
+            <Switch
+                aria-label={label}
+                value={isOn}
+                onValueChange={wanted => mutate(wanted)}
+                trackColor={{true: colors.primary, false: colors.outline}}
+                thumbColor={colors.onInfo}
+                style={styles.toggle}
+            />
+        </View>
     );
 }
 
-const styles = StyleSheet.create({toggle: {height: 31}});
+const styles = StyleSheet.create({target: {minHeight: size.touch, justifyContent: 'center'}, toggle: {height: 31}});

@@ -8,13 +8,20 @@ interface Question {
     dismissLabel?: string;
 }
 
-/** Gives the choice that was tapped, or null. */
-export function choose<T extends DialogChoice>(question: Question, choices: T[]): Promise<T | null> {
-    return new Promise(resolve => {
-        const onAnswer = (index: number | null): void => resolve(index === null ? null : (choices[index] ?? null));
+let isAsking = false;
+
+/** Gives the choice that was tapped, or null. A double tap asks once. */
+export async function choose<T extends DialogChoice>(question: Question, choices: T[]): Promise<T | null> {
+    if (isAsking) {
+        return null;
+    }
+    isAsking = true;
+    const index = await new Promise<number | null>(onAnswer => {
         const props = {dismissLabel: 'Cancel', ...question, choices, onAnswer};
         void Navigation.showOverlay(layoutOf(['Overlays/Dialog', props], TRANSPARENT));
     });
+    isAsking = false;
+    return index === null ? null : choices[index]!;
 }
 
 export async function confirm(question: Question, choice: DialogChoice): Promise<boolean> {
@@ -42,4 +49,10 @@ export function showToast(passProps: ScreenProps['Overlays/Toast']): void {
 /** For a failed action that has no form to show its error in. */
 export function showFailure(error: Error): void {
     showToast({title: 'That did not work', message: error.message});
+}
+
+export function dismissOverlays(): void {
+    isAsking = false;
+    shownToast = null;
+    void Navigation.dismissAllOverlays();
 }

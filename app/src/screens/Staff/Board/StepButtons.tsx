@@ -1,13 +1,12 @@
 import type {Order} from '@click-collect/core/entities/order';
-import {type ReactElement, useEffect, useState} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
+import {useHasSettled} from '../../../components/useHasSettled';
 import {allowedSteps, useOrderSteps} from '../../../services/orderSteps';
 import {space} from '../../../styles/theme';
 import {useOnline} from '../../../utils/connection';
-
-const SETTLING_MS = 500;
 
 interface Props {
     order: Order;
@@ -19,14 +18,7 @@ interface Props {
 export function StepButtons({order, now, position}: Props): ReactElement {
     const {underWay, take} = useOrderSteps(order);
     const online = useOnline();
-
-    // A button that has just come under the finger must not take a tap that was meant for the one before.
-    const [settledAt, setSettledAt] = useState<number>();
-    useEffect(() => {
-        const timer = setTimeout(() => setSettledAt(position), SETTLING_MS);
-        return () => clearTimeout(timer);
-    }, [position]);
-
+    const hasSettled = useHasSettled(position);
     const steps = allowedSteps(order, now);
     if (steps.length === 0) {
         return (
@@ -45,7 +37,7 @@ export function StepButtons({order, now, position}: Props): ReactElement {
                         ? {kind: 'outline', destructive: true, style: styles.ending}
                         : {icon: 'arrow-right', style: styles.forward})}
                     busy={step === underWay}
-                    disabled={!online || !!underWay || settledAt !== position}
+                    disabled={!online || !!underWay || !hasSettled}
                     onPress={() => take(step)}
                 />
             ))}

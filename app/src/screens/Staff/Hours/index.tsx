@@ -6,7 +6,7 @@ import {WEEK} from '../../../services/hours';
 import {changeDayHours, useOwnMenu} from '../../../services/ownRestaurant';
 import {titled} from '../../../utils/navigation/commands';
 import type {ScreenComponent} from '../../../utils/navigation/screenProps';
-import {EditModal} from '../EditModal';
+import {EditModal} from '../../../components/EditModal';
 import {RangeFields} from './RangeFields';
 
 const LUNCH = {open: '11:30', close: '14:30'};

@@ -4,7 +4,7 @@ import {useItemForm} from '../../../services/itemForm';
 import {addItem, changeItem, removeItem} from '../../../services/menuEditing';
 import {titled} from '../../../utils/navigation/commands';
 import type {ScreenComponent} from '../../../utils/navigation/screenProps';
-import {EditModal} from '../EditModal';
+import {EditModal} from '../../../components/EditModal';
 import {OptionFields} from './OptionFields';
 
 export const ItemForm: ScreenComponent<'Staff/ItemForm'> = ({componentId, categoryId, item}) => {

@@ -1,13 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
-import {Block} from '../../components/Block';
-import {Button} from '../../components/Button';
-import {FormScreen} from '../../components/FormScreen';
-import {SubmitButton} from '../../components/SubmitButton';
-import {useSubmit} from '../../components/useSubmit';
-import {dismissModal} from '../../utils/navigation/commands';
-import {useCancelButton} from '../../utils/navigation/hooks';
-import {confirm, showFailure} from '../../utils/navigation/overlays';
+import {Block} from './Block';
+import {Button} from './Button';
+import {FormScreen} from './FormScreen';
+import {SubmitButton} from './SubmitButton';
+import {useSubmit} from './useSubmit';
+import {dismissModal} from '../utils/navigation/commands';
+import {useCancelButton} from '../utils/navigation/hooks';
+import {confirm, showFailure} from '../utils/navigation/overlays';
 
 interface Removal {
     title: string;
