@@ -10,10 +10,10 @@ const illegal = (message?: string) => refusal(409, 'invalid_transition', message
 
 describe('staff', () => {
     test('take an order to Ready, and the customer sees each step with a higher version', async () => {
-        let {id, version} = await shop.order();
-        for (const status of TO_READY) {
+        const {id, version} = await shop.order();
+        for (const [step, status] of TO_READY.entries()) {
             expect((await shop.move(id, status)).body).not.toHaveProperty('pickup_code');
-            expect(await shop.read(id)).toMatchObject({status, version: ++version});
+            expect(await shop.read(id)).toMatchObject({status, version: version + step + 1});
         }
     });
 

@@ -6,7 +6,7 @@ export default ({serialKey}: StoreTypes): string[] => [
         id text not null unique,
         number integer not null,
         user_id text references profiles on delete set null,
-        idempotency_key text,
+        payment_key text unique,
         restaurant_id text not null references restaurants,
         status text not null,
         open integer not null,
@@ -23,15 +23,15 @@ export default ({serialKey}: StoreTypes): string[] => [
         refund_status text,
         version integer not null,
         created_at bigint not null,
-        updated_at bigint not null,
-        unique (idempotency_key, user_id)
+        updated_at bigint not null
     )`,
     `create unique index open_order_codes on orders (pickup_code, restaurant_id) where open = 1`,
     `create unique index open_order_numbers on orders (number, restaurant_id) where open = 1`,
     `create index closed_order_codes on orders (pickup_code, restaurant_id) where open = 0`,
-    `create index orders_of_user on orders (user_id, seq)`,
-    `create index open_orders_of_user on orders (user_id, seq) where open = 1`,
-    `create index open_orders_of_restaurant on orders (restaurant_id, seq) where open = 1`,
+    // For `seq + 0`, see utils/database/paging.ts.
+    `create index orders_of_user on orders (user_id, (seq + 0))`,
+    `create index open_orders_of_user on orders (user_id, (seq + 0)) where open = 1`,
+    `create index boards on orders (restaurant_id, (seq + 0)) where open = 1 and status != 'pending_payment'`,
     `create index unaccepted_orders on orders (pickup_at) where status = 'paid'`,
     `create index unknown_charges on orders (created_at) where charge_unknown = 1`,
     `create index pending_refunds on orders (user_id) where refund_status = 'pending'`,
@@ -60,7 +60,7 @@ export default ({serialKey}: StoreTypes): string[] => [
         unique (order_id, kind)
     )`,
     `create unique index ledger_refs on ledger (ref, kind) where ref is not null`,
-    `create index ledger_of_user on ledger (user_id, seq)`,
+    `create index ledger_of_user on ledger (user_id, (seq + 0))`,
     `create table withdrawals (
         id text primary key,
         user_id text references profiles on delete set null,

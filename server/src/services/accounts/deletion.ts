@@ -44,7 +44,7 @@ export async function deleteAccount(context: Context, caller: Caller): Promise<v
         }
         await db
             .updateTable('orders')
-            .set({idempotency_key: null, card_brand: null, card_last4: null})
+            .set({payment_key: null, card_brand: null, card_last4: null})
             .where('user_id', '=', caller.id)
             .execute();
         await db.deleteFrom('profiles').where('id', '=', caller.id).execute();

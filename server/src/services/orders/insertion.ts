@@ -1,72 +1,75 @@
 import {randomInt} from 'node:crypto';
 import type {OrderLine, OrderRequest} from '@click-collect/core/entities/order';
+import {MINUTE} from '@click-collect/core/rules/durations';
 import {CODE_ALPHABET, CODE_LENGTH} from '@click-collect/core/rules/pickupCode';
-import {sql} from 'kysely';
+import {LRUCache} from 'lru-cache';
 import {v7 as timeOrderedId} from 'uuid';
 import type {Context} from '../../utils/context';
 import {precompile} from '../../utils/database/precompile';
-import {IS_OPEN, type StoredOrder} from './records';
+import type {StoredOrder} from './records';
 
-type Draft = Omit<StoredOrder, 'seq' | 'number'>;
+const USUAL_DIGITS = 3;
+const MOST_DIGITS = 7;
 
-/** The order takes the first of three random numbers that is free, so that no counter makes orders queue. */
-const insertDraft = precompile((db, draft: Draft & {short: number; longer: number; longest: number}) => {
-    const {id, user_id, idempotency_key, restaurant_id, status, pickup_at, pickup_code, lines, total_cents} = draft;
-    const {payment_method, charge_unknown, open, version, created_at, updated_at, short, longer, longest} = draft;
-    const isFree = (number: number) =>
-        sql`not exists (select 1 from orders where number = ${number} and restaurant_id = ${restaurant_id} and ${IS_OPEN})`;
+/**
+ * Numbers are drawn at random, since a counter would make a restaurant's orders commit one at a time. After a clash
+ * its numbers are longer for a while. This only saves draws: an index keeps them distinct.
+ */
+const digitsWhileCrowded = new LRUCache<string, number>({max: 1000, ttl: MINUTE});
+
+const insertDraft = precompile((db, draft: Omit<StoredOrder, 'seq'>) => {
+    const {id, number, user_id, payment_key, restaurant_id, status, open, pickup_at, pickup_code, lines} = draft;
+    const {total_cents, payment_method, charge_unknown, version, created_at, updated_at} = draft;
     return db
         .insertInto('orders')
         .values({
-            ...{id, user_id, idempotency_key, restaurant_id, status, pickup_at, pickup_code, lines, total_cents},
-            ...{payment_method, charge_unknown, open, version, created_at, updated_at},
-            number: sql`case when ${isFree(short)} then ${short} when ${isFree(longer)} then ${longer}
-                else cast(${longest} as integer) end`,
+            ...{id, number, user_id, payment_key, restaurant_id, status, open, pickup_at, pickup_code, lines},
+            ...{total_cents, payment_method, charge_unknown, version, created_at, updated_at},
         })
         .onConflict(conflict => conflict.doNothing())
-        .returning(['seq', 'number']);
+        .returning('seq');
 });
 
 function randomCode(): string {
     return Array.from({length: CODE_LENGTH}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 }
 
-function randomNumber(digits: number): number {
-    return randomInt(10 ** (digits - 1), 10 ** digits);
-}
-
 /** Undefined when the key, the code or the number turns out to be taken. */
 export async function insertOrder(
     {db, clock}: Context,
-    owner: {user_id: string; idempotency_key: string},
-    request: OrderRequest,
+    user_id: string,
+    payment_key: string,
+    {restaurant_id, pickup_at, expected_total_cents, payment}: OrderRequest,
     lines: OrderLine[],
 ): Promise<StoredOrder | undefined> {
     const now = clock.now();
-    const byCard = request.payment.method === 'card';
-    const draft: Draft = {
+    const digits = digitsWhileCrowded.get(restaurant_id) ?? USUAL_DIGITS;
+    const draft: Omit<StoredOrder, 'seq'> = {
         id: timeOrderedId(),
-        user_id: owner.user_id,
-        idempotency_key: owner.idempotency_key,
-        restaurant_id: request.restaurant_id,
-        status: byCard ? 'pending_payment' : 'paid',
+        number: randomInt(10 ** (digits - 1), 10 ** digits),
+        user_id,
+        payment_key,
+        restaurant_id,
+        status: payment.method === 'card' ? 'pending_payment' : 'paid',
         open: 1,
         cancel_reason: null,
-        pickup_at: Date.parse(request.pickup_at),
+        pickup_at: Date.parse(pickup_at),
         pickup_code: randomCode(),
         lines: JSON.stringify(lines),
-        total_cents: request.expected_total_cents,
-        payment_method: request.payment.method,
+        total_cents: expected_total_cents,
+        payment_method: payment.method,
         payment_ref: null,
         card_brand: null,
         card_last4: null,
-        charge_unknown: Number(byCard),
+        charge_unknown: Number(payment.method === 'card'),
         refund_status: null,
         version: 1,
         created_at: now,
         updated_at: now,
     };
-    const numbers = {short: randomNumber(3), longer: randomNumber(4), longest: randomNumber(7)};
-    const [inserted] = await insertDraft(db, {...draft, ...numbers});
-    return inserted && {...draft, ...inserted};
+    const [inserted] = await insertDraft(db, draft);
+    if (!inserted) {
+        digitsWhileCrowded.set(restaurant_id, Math.min(digits + 1, MOST_DIGITS));
+    }
+    return inserted && Object.assign(draft, inserted);
 }

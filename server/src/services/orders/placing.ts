@@ -12,7 +12,7 @@ import {postToWallet} from '../wallet/ledger';
 import {announce} from './changes';
 import {insertOrder} from './insertion';
 import {priceOrder} from './pricing';
-import {type OrderRow, readOrder} from './records';
+import {type OrderRow, paymentKey, readOrder} from './records';
 
 const MAX_DRAWS = 100;
 
@@ -21,13 +21,9 @@ export interface Placed {
     replayed: boolean;
 }
 
-const lookUp = precompile((db, args: {user_id: string; idempotency_key: string; restaurant_id: string}) =>
+const lookUp = precompile((db, args: {payment_key: string; restaurant_id: string}) =>
     db.selectNoFrom(({selectFrom}) => [
-        selectFrom('orders')
-            .select('id')
-            .where('idempotency_key', '=', args.idempotency_key)
-            .where('user_id', '=', args.user_id)
-            .as('order_id'),
+        selectFrom('orders').select('id').where('payment_key', '=', args.payment_key).as('order_id'),
         selectFrom('restaurants')
             .select('revision')
             .where('id', '=', args.restaurant_id)
@@ -59,10 +55,10 @@ async function findOrCreate(
     request: OrderRequest,
     card: ChargedCard | undefined,
 ): Promise<Placed> {
-    const owner = {user_id: caller.id, idempotency_key: key};
+    const payment_key = paymentKey(caller, key);
     const {restaurant_id, payment} = request;
     for (let draw = 0; draw < MAX_DRAWS; draw++) {
-        const {order_id, revision} = (await lookUp(context.db, {...owner, restaurant_id}))[0]!;
+        const {order_id, revision} = (await lookUp(context.db, {payment_key, restaurant_id}))[0]!;
         if (order_id) {
             return {order: await readOrder(context, order_id), replayed: true};
         }
@@ -75,7 +71,7 @@ async function findOrCreate(
         }
         const stored = await inTransaction(context, async inside => {
             // First, so that a request with the same key waits here, and does not find the wallet emptied by its twin.
-            const order = await insertOrder(inside, owner, request, lines);
+            const order = await insertOrder(inside, caller.id, payment_key, request, lines);
             if (order && payment.method === 'wallet') {
                 const amount_cents = -order.total_cents;
                 await postToWallet(inside, {user_id: caller.id, kind: 'spend', amount_cents, order_id: order.id});
@@ -83,7 +79,7 @@ async function findOrCreate(
             return order;
         });
         if (stored) {
-            const order = {...stored, customer_name: caller.display_name, revision};
+            const order = Object.assign(stored, {customer_name: caller.display_name, revision});
             announce(context, order);
             return {order, replayed: false};
         }

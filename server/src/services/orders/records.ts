@@ -18,17 +18,14 @@ export type OrderRow = StoredOrder & {customer_name: string | null; revision: nu
 export const IS_OPEN = sql<boolean>`open = 1`;
 export const IS_CLOSED = sql<boolean>`open = 0`;
 
-const joined = (db: Database) =>
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- only Kysely can spell this type
+export const selectOrders = (db: Database) =>
     db
         .selectFrom('orders')
         .innerJoin('restaurants', 'restaurants.id', 'orders.restaurant_id')
         .leftJoin('profiles', 'profiles.id', 'orders.user_id')
         .selectAll('orders')
         .select(['display_name as customer_name', 'revision']);
-
-export function selectOrders(db: Database): ReturnType<typeof joined> {
-    return joined(db);
-}
 
 const selectById = precompile((db, {id}: {id: string}) => selectOrders(db).where('orders.id', '=', id));
 
@@ -57,10 +54,14 @@ export async function readOrderAs(context: Context, caller: Caller, id: string):
     return order;
 }
 
+/** Keys belong to an account. */
+export function paymentKey({id}: Pick<Caller, 'id'>, idempotencyKey: string): string {
+    return `${id} ${idempotencyKey}`;
+}
+
 export async function readOrderByKey({db}: Context, caller: Caller, key: string): Promise<OrderRow> {
     return selectOrders(db)
-        .where('idempotency_key', '=', key)
-        .where('user_id', '=', caller.id)
+        .where('payment_key', '=', paymentKey(caller, key))
         .executeTakeFirstOrThrow(() => notFound('order'));
 }
 
@@ -110,7 +111,7 @@ export async function listOrders(context: Context, caller: Caller, {state, ...pa
             ? all
                   .where('orders.restaurant_id', '=', caller.restaurant_id)
                   .where(IS_OPEN)
-                  .where('status', '!=', 'pending_payment')
+                  .where('status', '!=', sql.lit('pending_payment'))
             : all
                   .where('user_id', '=', caller.id)
                   .$if(state !== undefined, own => own.where(state === 'open' ? IS_OPEN : IS_CLOSED));

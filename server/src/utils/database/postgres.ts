@@ -10,7 +10,10 @@ export function isPostgresUrl(url: string): boolean {
 function prepareNamedStatements(client: pg.PoolClient): void {
     const query = client.query.bind(client);
     Object.assign(client, {
-        query: (text: string, values: unknown[]) => query({name: statementNames.get(text), text, values}),
+        query(text: string, values: unknown[]) {
+            const name = statementNames.get(text);
+            return name ? query({name, text, values}) : query(text, values);
+        },
     });
 }
 

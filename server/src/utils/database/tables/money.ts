@@ -13,7 +13,8 @@ export interface MoneyTables {
         id: string;
         number: number;
         user_id: string | null;
-        idempotency_key: string | null;
+        /** The account and its Idempotency-Key in one column, so that a prepared plan cannot pick the wrong index. */
+        payment_key: string | null;
         restaurant_id: string;
         status: OrderStatus;
         /** Follows from the status; the partial indexes rest on it. */
