@@ -1,5 +1,6 @@
 import {wallet as walletSchema} from '@click-collect/core/entities/wallet';
 import {MINUTE, SECOND} from '@click-collect/core/rules/durations';
+import {readOrder} from '../../src/services/orders/records';
 import {lose, shopForEachTest, statusesOf, times} from '../support/money';
 import {addCustomer} from '../support/seed';
 import {byCard, CARDS, openShop, refusal, WALLET} from '../support/shop';
@@ -129,6 +130,18 @@ describe('a customer who deletes the account', () => {
         expect(
             await shop.context.db.selectFrom('cards').selectAll().where('user_id', '=', shop.customer.id).execute(),
         ).toEqual([]);
+    });
+
+    test('is still refunded a charge that confirms afterwards, which leaves no card on the order', async () => {
+        const outage = lose('request', 'charge');
+        const {id} = await shop.order();
+        outage.mockRestore();
+        shop.server.clock.advance(30 * SECOND);
+        await shop.sweep();
+        expect((await shop.customer.delete('/me')).status).toBe(204);
+        await shop.context.payments.charge({key: id, amount_cents: 1250, card: CARDS.good});
+        await shop.sweep();
+        expect(await readOrder(shop.context, id)).toMatchObject({refund_status: 'done', card_last4: null});
     });
 
     test('while paying or topping up on another device does one or the other', async () => {

@@ -11,12 +11,13 @@ const UNSEEN_EXPIRY_MS = 30 * SECOND;
 /** How long it is watched after that, in case its charge was still on the way. */
 const UNSEEN_WATCH_MS = HOUR;
 
-function cardOf({card}: Charge): Change['set'] {
-    return card ? {card_brand: card.brand, card_last4: card.last4} : {};
+/** Nothing once the account is deleted. */
+function cardOf({user_id}: OrderRow, {card}: Charge): Change['set'] {
+    return card && user_id ? {card_brand: card.brand, card_last4: card.last4} : {};
 }
 
 function onConfirmed(order: OrderRow, charge: Charge, now: number): Change {
-    const taken = {...cardOf(charge), payment_ref: charge.ref, charge_unknown: 0};
+    const taken = {...cardOf(order, charge), payment_ref: charge.ref, charge_unknown: 0};
     const owed = {...taken, refund_status: 'pending'} as const;
     if (order.status !== 'pending_payment') {
         return {event: 'late_charge', set: owed};
@@ -36,12 +37,12 @@ function changeFor(order: OrderRow, charge: Charge | null | undefined, now: numb
         return order.charge_unknown && nothingTaken ? {set: {charge_unknown: 0}} : undefined;
     }
     if (charge?.outcome === 'declined') {
-        return transition(order, 'decline', {...cardOf(charge), charge_unknown: 0});
+        return transition(order, 'decline', {...cardOf(order, charge), charge_unknown: 0});
     }
     if (age >= (charge === null ? UNSEEN_EXPIRY_MS : PAYMENT_EXPIRY_MS)) {
         return transition(order, 'expire');
     }
-    return charge?.card && order.card_last4 === null ? {set: cardOf(charge)} : undefined;
+    return charge?.card && order.card_last4 === null ? {set: cardOf(order, charge)} : undefined;
 }
 
 /** Safe to repeat, also at the same time: the order's id is the provider's key. */
