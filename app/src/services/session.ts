@@ -81,6 +81,8 @@ export async function updateProfile(profile: Profile): Promise<void> {
 
 /** Opens from what the device holds, without waiting for the network. */
 export async function resumeSession(): Promise<void> {
+    // Android can start the screens again while this code lives on, with a question that nobody can answer.
+    dismissOverlays();
     // A keychain that cannot be read, as after a restore onto another phone, means signing in again.
     const signedIn = await readSignIn().catch(() => null);
     if (!signedIn) {

@@ -1,12 +1,12 @@
 import {makeStyles} from '@rneui/themed';
 import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform, ScrollView, View} from 'react-native';
-import {Navigation} from 'react-native-navigation';
 import {Block} from '../../components/Block';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {useHasSettled} from '../../components/useHasSettled';
 import {size, space} from '../../styles/theme';
+import {dismissOverlay} from '../../utils/navigation/overlays';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
 
 export const Dialog: ScreenComponent<'Overlays/Dialog'> = ({
@@ -21,7 +21,7 @@ export const Dialog: ScreenComponent<'Overlays/Dialog'> = ({
     const hasSettled = useHasSettled();
 
     function answer(index: number | null): void {
-        void Navigation.dismissOverlay(componentId);
+        dismissOverlay(componentId);
         onAnswer(index);
     }
 

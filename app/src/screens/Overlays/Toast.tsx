@@ -1,7 +1,7 @@
 import {SECOND} from '@click-collect/core/rules/durations';
 import {makeStyles} from '@rneui/themed';
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, Platform, View} from 'react-native';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
@@ -11,6 +11,8 @@ import {hideToast} from '../../utils/navigation/overlays';
 import type {ScreenComponent} from '../../utils/navigation/screenProps';
 
 const SHOWN_FOR_MS = 6 * SECOND;
+/** On Android an overlay starts below the status bar. */
+const STATUS_BAR_HEIGHT = Platform.OS === 'ios' ? (initialWindowMetrics?.insets.top ?? 0) : 0;
 
 export const Toast: ScreenComponent<'Overlays/Toast'> = ({title, message = '', onPress}) => {
     const styles = useStyles();
@@ -48,7 +50,7 @@ export const Toast: ScreenComponent<'Overlays/Toast'> = ({title, message = '', o
 const useStyles = makeStyles(({colors}) => ({
     // No larger than the toast and below the top bar, since an overlay takes the taps that fall on its first view.
     position: {
-        marginTop: (initialWindowMetrics?.insets.top ?? 0) + size.row + space.xs,
+        marginTop: STATUS_BAR_HEIGHT + size.row + space.xs,
         width: '94%',
         maxWidth: 480,
         alignSelf: 'center',

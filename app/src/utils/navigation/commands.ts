@@ -1,3 +1,4 @@
+import {SECOND} from '@click-collect/core/rules/durations';
 import {type Layout, Navigation, type Options, OptionsModalPresentationStyle} from 'react-native-navigation';
 import type {ScreenName, ScreenProps} from './screenProps';
 
@@ -16,13 +17,23 @@ export function layoutOf([name, passProps]: Destination, options?: Options): Lay
     return {component: {name, passProps, options}};
 }
 
+const TRANSITION_LIMIT_MS = 2 * SECOND;
+
+/** A phone never answers a command that meets another transition (iOS) or loses its screen (Android). */
+export function awaitTransition(command: Promise<unknown>): Promise<unknown> {
+    return new Promise((resolve, reject) => {
+        const timer = setTimeout(() => resolve(null), TRANSITION_LIMIT_MS);
+        void command.then(resolve, reject).finally(() => clearTimeout(timer));
+    });
+}
+
 let isOpening = false;
 
 /** A double tap would otherwise open a screen twice. */
 function openOnce(open: () => Promise<unknown>): void {
     if (!isOpening) {
         isOpening = true;
-        void open().finally(() => (isOpening = false));
+        void awaitTransition(open()).finally(() => (isOpening = false));
     }
 }
 

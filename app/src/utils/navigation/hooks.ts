@@ -2,6 +2,7 @@ import {useEffect, useEffectEvent, useLayoutEffect, useState} from 'react';
 import {Navigation} from 'react-native-navigation';
 import {CANCEL_BUTTON, dismissModal} from './commands';
 import {confirm} from './overlays';
+import {isFirstTab} from './roots';
 
 const ANDROID_BACK_BUTTON = 'RNN.hardwareBackButton';
 
@@ -29,8 +30,9 @@ export function useCancelButton(componentId: string, hasUnsavedText = false): vo
 
 /** Covered screens and other tabs stay mounted, so mounting does not tell. */
 export function useIsVisible(componentId: string): boolean {
-    const [isVisible, setIsVisible] = useState(false);
-    // The first appearance comes before passive effects run.
+    // Android tells of a root's appearance without waiting for it to mount.
+    const [isVisible, setIsVisible] = useState(isFirstTab(componentId));
+    // Another screen's first appearance can come before passive effects run.
     useLayoutEffect(() => {
         const subscription = Navigation.events().registerComponentListener(
             {componentDidAppear: () => setIsVisible(true), componentDidDisappear: () => setIsVisible(false)},

@@ -1,3 +1,4 @@
+import {Keyboard} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {layoutOf, TRANSPARENT} from './commands';
 import type {DialogChoice, ScreenProps} from './screenProps';
@@ -16,6 +17,8 @@ export async function choose<T extends DialogChoice>(question: Question, choices
         return null;
     }
     isAsking = true;
+    // It would stay above the dialog, and cover its buttons.
+    Keyboard.dismiss();
     const index = await new Promise<number | null>(onAnswer => {
         const props = {dismissLabel: 'Cancel', ...question, choices, onAnswer};
         void Navigation.showOverlay(layoutOf(['Overlays/Dialog', props], TRANSPARENT));
@@ -28,12 +31,17 @@ export async function confirm(question: Question, choice: DialogChoice): Promise
     return (await choose(question, [choice])) !== null;
 }
 
+export function dismissOverlay(componentId: string): void {
+    // It rejects when the overlay has already gone, as after a double tap.
+    Navigation.dismissOverlay(componentId).catch(() => undefined);
+}
+
 let toastCount = 0;
 let shownToast: string | null = null;
 
 export function hideToast(): void {
     if (shownToast) {
-        void Navigation.dismissOverlay(shownToast);
+        dismissOverlay(shownToast);
         shownToast = null;
     }
 }

@@ -9,10 +9,9 @@ import nearby from '../../../assets/icons/nearby.png';
 import orders from '../../../assets/icons/orders.png';
 import settings from '../../../assets/icons/settings.png';
 import {barColor} from '../../styles/theme';
-import {type Destination, layoutOf} from './commands';
+import {awaitTransition, type Destination, layoutOf} from './commands';
 import type {ScreenName} from './screenProps';
 
-/** The first screen of a tab has its name as its component id. */
 type Tab = [screen: ScreenName, text: string, icon: ImageRequireSource];
 
 const CUSTOMER_TABS: Tab[] = [
@@ -29,14 +28,24 @@ const STAFF_TABS: Tab[] = [
     ['Staff/Settings', 'Settings', settings],
 ];
 
+let tabsShown = 0;
+
+/** New for each root: the old screens unmount last, and the library then drops every listener of their ids. */
+const tabId = (tab: ScreenName): string => `${tab}-${tabsShown}`;
+
+export function isFirstTab(componentId: string): boolean {
+    return [CUSTOMER_TABS, STAFF_TABS].some(([first]) => tabId(first![0]) === componentId);
+}
+
 async function setRoot(root: Layout): Promise<void> {
-    await Navigation.dismissAllModals();
+    await awaitTransition(Navigation.dismissAllModals());
     await Navigation.setRoot({root});
 }
 
 function showTabs(tabs: Tab[]): Promise<void> {
+    tabsShown++;
     const children = tabs.map(([name, text, icon]) => ({
-        stack: {children: [{component: {id: name, name}}], options: {bottomTab: {text, icon}}},
+        stack: {children: [{component: {id: tabId(name), name}}], options: {bottomTab: {text, icon}}},
     }));
     return setRoot({bottomTabs: {children}});
 }
@@ -53,6 +62,9 @@ export function showBootRoot(): void {
     const [background, text, muted, primary] = (['background', 'text', 'muted', 'primary'] as const).map(barColor);
     Navigation.setDefaultOptions({
         layout: {componentBackgroundColor: barColor('page')},
+        // Android paints both black otherwise, and picks their icons' colour from these.
+        statusBar: {backgroundColor: background},
+        navigationBar: {backgroundColor: background},
         topBar: {
             background: {color: background},
             title: {color: text},
@@ -67,16 +79,16 @@ export function showBootRoot(): void {
 }
 
 export function setTabBadge(tab: ScreenName, count: number): void {
-    Navigation.mergeOptions(tab, {bottomTab: {badge: count > 0 ? String(count) : ''}});
+    Navigation.mergeOptions(tabId(tab), {bottomTab: {badge: count > 0 ? String(count) : ''}});
 }
 
 /** Goes to a customer's tab from anywhere, with every tab back at its first screen, then pushes a screen if given. */
 export async function showCustomerTab(tab: ScreenName, destination?: Destination): Promise<void> {
-    await Navigation.dismissAllModals();
-    // Android rejects when there is nothing to pop.
-    await Promise.allSettled(CUSTOMER_TABS.map(([name]) => Navigation.popToRoot(name)));
-    Navigation.mergeOptions(tab, {bottomTabs: {currentTabIndex: CUSTOMER_TABS.findIndex(([name]) => name === tab)}});
+    await awaitTransition(Navigation.dismissAllModals());
+    await awaitTransition(Promise.all(CUSTOMER_TABS.map(([name]) => Navigation.popToRoot(tabId(name)))));
+    const currentTabIndex = CUSTOMER_TABS.findIndex(([name]) => name === tab);
+    Navigation.mergeOptions(tabId(tab), {bottomTabs: {currentTabIndex}});
     if (destination) {
-        await Navigation.push(tab, layoutOf(destination));
+        await awaitTransition(Navigation.push(tabId(tab), layoutOf(destination)));
     }
 }
