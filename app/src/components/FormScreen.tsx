@@ -1,20 +1,15 @@
 import type {ReactElement} from 'react';
-import {KeyboardAwareScrollView, KeyboardProvider} from 'react-native-keyboard-controller';
-import {size} from '../styles/theme';
+import {ScrollView} from 'react-native';
 import {Screen, type ScreenLayout} from './Screen';
 
-/** A screen that scrolls, and keeps the field being typed in, with its error, above the keyboard. */
+/**
+ * A screen that scrolls, and keeps the field being typed in and the footer above the keyboard. On Android the
+ * navigation shrinks the screen for it, and a `KeyboardProvider` would inset the whole app a second time, for good.
+ */
 export function FormScreen({children, ...layout}: ScreenLayout): ReactElement {
     return (
-        <KeyboardProvider>
-            <Screen {...layout}>
-                <KeyboardAwareScrollView
-                    bottomOffset={size.row}
-                    keyboardShouldPersistTaps="handled"
-                    keyboardDismissMode="interactive">
-                    {children}
-                </KeyboardAwareScrollView>
-            </Screen>
-        </KeyboardProvider>
+        <Screen {...layout}>
+            <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        </Screen>
     );
 }

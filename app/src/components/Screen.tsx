@@ -1,6 +1,6 @@
 import {makeStyles} from '@rneui/themed';
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {ComponentType, ReactElement, ReactNode} from 'react';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {size} from '../styles/theme';
 import {useOnline} from '../utils/connection';
@@ -14,8 +14,12 @@ export interface ScreenLayout {
     children: ReactNode;
 }
 
+interface Props extends ScreenLayout {
+    FooterView?: ComponentType<ViewProps>;
+}
+
 /** The frame of every screen: safe areas, the offline banner and the footer. */
-export function Screen({footer, wide, children}: ScreenLayout): ReactElement {
+export function Screen({footer, wide, children, FooterView = View}: Props): ReactElement {
     const styles = useStyles();
     const online = useOnline();
     return (
@@ -30,9 +34,9 @@ export function Screen({footer, wide, children}: ScreenLayout): ReactElement {
                 )}
                 <View style={[styles.content, !wide && styles.readable]}>{children}</View>
                 {!!footer && (
-                    <View style={styles.footer}>
+                    <FooterView style={styles.footer}>
                         <View style={!wide && styles.readable}>{footer}</View>
-                    </View>
+                    </FooterView>
                 )}
             </SafeAreaView>
         </SafeAreaProvider>
