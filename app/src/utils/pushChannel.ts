@@ -25,7 +25,8 @@ export function socketPushChannel(token: string): PushChannel {
 
             function hangUp(): void {
                 clearTimeout(timer);
-                socket.onclose = socket.onmessage = null;
+                // Android ignores the closing of a socket that is still connecting, which then opens.
+                socket.onopen = socket.onclose = socket.onmessage = null;
                 socket.close();
             }
             function redial(): void {

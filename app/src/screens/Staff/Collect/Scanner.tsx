@@ -15,7 +15,17 @@ interface Props {
     onScan(text: string): boolean;
 }
 
-export function Scanner({isActive, onScan}: Props): ReactElement {
+/** On Android the library lists the cameras once, at its first use, and finds none just after the app has started. */
+export function Scanner(props: Props): ReactElement {
+    const styles = useStyles();
+    const [hasBeenShown, setHasBeenShown] = useState(false);
+    if (props.isActive && !hasBeenShown) {
+        setHasBeenShown(true);
+    }
+    return hasBeenShown ? <Viewfinder {...props} /> : <View style={styles.view} />;
+}
+
+function Viewfinder({isActive, onScan}: Props): ReactElement {
     const styles = useStyles();
     const device = useCameraDevice('back');
     const {hasPermission, requestPermission} = useCameraPermission();
