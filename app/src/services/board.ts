@@ -1,4 +1,4 @@
-import {type Order, order as orderEntity, type OrderPage, orderPage} from '@click-collect/core/entities/order';
+import {type Order, order as orderEntity} from '@click-collect/core/entities/order';
 import {SECOND} from '@click-collect/core/rules/durations';
 import {isOpen} from '@click-collect/core/rules/orderStates';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
@@ -6,6 +6,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useOnline} from '../utils/connection';
 import {api} from '../utils/http';
 import {queryClient} from '../utils/queryClient';
+import {fetchOpenOrders} from './orderPages';
 
 export const STAFF_POLL_MS = 10 * SECOND;
 const STALE_AFTER_MS = 2.5 * STAFF_POLL_MS;
@@ -22,13 +23,8 @@ export interface Board {
 }
 
 async function fetchBoard(): Promise<Board> {
-    const newestFirst: Order[] = [];
-    let page: OrderPage | undefined;
-    do {
-        page = await api('GET /orders', orderPage, {query: {cursor: page?.next_cursor ?? undefined}});
-        newestFirst.push(...page.orders);
-    } while (page.next_cursor);
-    const orders = newestFirst.reverse().sort((a, b) => Date.parse(a.pickup_at) - Date.parse(b.pickup_at));
+    const page = await fetchOpenOrders();
+    const orders = page.orders.reverse().sort((a, b) => Date.parse(a.pickup_at) - Date.parse(b.pickup_at));
     return {orders, serverTime: Date.parse(page.now), deviceTime: Date.now()};
 }
 

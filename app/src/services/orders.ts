@@ -1,10 +1,4 @@
-import {
-    type Order,
-    order as orderEntity,
-    orderPage,
-    type OrderPage,
-    type OrdersQuery,
-} from '@click-collect/core/entities/order';
+import {type Order, order as orderEntity, type OrderPage} from '@click-collect/core/entities/order';
 import {SECOND} from '@click-collect/core/rules/durations';
 import {isOpen} from '@click-collect/core/rules/orderStates';
 import {
@@ -19,6 +13,7 @@ import {api} from '../utils/http';
 import {showFailure, showToast} from '../utils/navigation/overlays';
 import {showCustomerTab} from '../utils/navigation/roots';
 import {queryClient} from '../utils/queryClient';
+import {fetchOpenOrders, fetchOrderPage} from './orderPages';
 import {describeRefund, explainStatus, STATUS_NAMES} from './orderWording';
 import {refreshWallet} from './wallet';
 
@@ -64,19 +59,12 @@ async function fetchOrder(orderId: string): Promise<Order> {
     return rememberOrder(await api(`GET /orders/${orderId}`, orderEntity));
 }
 
-async function fetchPage(query: Partial<OrdersQuery>): Promise<OrderPage> {
-    const page = await api('GET /orders', orderPage, {query});
+function rememberPage(page: OrderPage): OrderPage {
     return {...page, orders: page.orders.map(rememberOrder)};
 }
 
-async function fetchOpenOrders(): Promise<Order[]> {
-    const orders: Order[] = [];
-    let cursor: string | undefined;
-    do {
-        const page = await fetchPage({state: 'open', cursor});
-        orders.push(...page.orders);
-        cursor = page.next_cursor ?? undefined;
-    } while (cursor);
+async function followOpenOrders(): Promise<Order[]> {
+    const {orders} = rememberPage(await fetchOpenOrders());
     // An order that has left the list has ended, and its customer must hear how.
     const before = queryClient.getQueryData<Order[]>(OPEN_KEY) ?? [];
     await Promise.allSettled(
@@ -88,7 +76,7 @@ async function fetchOpenOrders(): Promise<Order[]> {
 export function useOpenOrders(): UseQueryResult<Order[]> {
     return useQuery({
         queryKey: OPEN_KEY,
-        queryFn: fetchOpenOrders,
+        queryFn: followOpenOrders,
         refetchInterval: ({state}) => (state.data?.length === 0 && !state.error ? false : POLL_MS),
     });
 }
@@ -96,8 +84,10 @@ export function useOpenOrders(): UseQueryResult<Order[]> {
 export function useClosedOrders(): UseInfiniteQueryResult<Order[]> {
     return useInfiniteQuery({
         queryKey: CLOSED_KEY,
-        queryFn: ({pageParam}) => fetchPage({state: 'closed', cursor: pageParam, limit: 20}),
-        initialPageParam: undefined as string | undefined,
+        queryFn: ({pageParam}) =>
+            fetchOrderPage({state: 'closed', cursor: pageParam ?? undefined, limit: 20}).then(rememberPage),
+        // Null, which is what undefined would become when the pages are kept on the device.
+        initialPageParam: null as string | null,
         getNextPageParam: page => page.next_cursor,
         // A declined card was dealt with at Checkout, and is no order to its customer.
         select: ({pages}) => pages.flatMap(page => page.orders).filter(order => order.cancel_reason !== 'declined'),
