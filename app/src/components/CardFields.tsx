@@ -29,7 +29,7 @@ export function CardFields({form: {control}}: {form: CardForm}): ReactElement {
                     placeholder="MM/YY"
                     autoComplete="cc-exp"
                     format={formatExpiry}
-                    containerStyle={styles.half}
+                    basis={130}
                 />
                 <FormField
                     {...digits}
@@ -37,7 +37,7 @@ export function CardFields({form: {control}}: {form: CardForm}): ReactElement {
                     label="Security code"
                     autoComplete="cc-csc"
                     maxLength={4}
-                    containerStyle={styles.half}
+                    basis={130}
                 />
             </View>
             {(brand || isTest) && (
@@ -49,7 +49,4 @@ export function CardFields({form: {control}}: {form: CardForm}): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({
-    pair: {flexDirection: 'row', gap: space.md},
-    half: {flex: 1},
-});
+const styles = StyleSheet.create({pair: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md}});

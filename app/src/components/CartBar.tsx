@@ -7,6 +7,7 @@ import {cartStore, describeCount} from '../services/cart';
 import {size, space} from '../styles/theme';
 import {showModal} from '../utils/navigation/commands';
 import {Icon} from './Icon';
+import {Spread} from './Spread';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -19,16 +20,18 @@ export function CartBar(): ReactNode {
             <Touchable onPress={() => showModal('Orders/Checkout')} style={styles.bar}>
                 <Icon name="shopping-bag" color="onPrimary" />
                 <View style={styles.words}>
-                    <Text variant="strong" color="onPrimary">
-                        View cart
-                    </Text>
+                    <Spread>
+                        <Text variant="strong" color="onPrimary">
+                            View cart
+                        </Text>
+                        <Text variant="strong" color="onPrimary">
+                            {formatEuros(orderTotal(lines))}
+                        </Text>
+                    </Spread>
                     <Text variant="detail" color="onPrimary" numberOfLines={1}>
                         {`${describeCount(lines)} · ${restaurant?.name}`}
                     </Text>
                 </View>
-                <Text variant="strong" color="onPrimary">
-                    {formatEuros(orderTotal(lines))}
-                </Text>
             </Touchable>
         )
     );

@@ -1,7 +1,7 @@
 import {useTheme} from '@rneui/themed';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import SkeletonPlaceholder from 'react-native-skeleton-placeholder';
 import {size, space} from '../styles/theme';
 import {checkConnection, useOnline} from '../utils/connection';
@@ -31,12 +31,8 @@ interface Props<T> {
     children(data: T): ReactNode;
 }
 
-/** Shows a query's data, cached or fresh; with none, its loading, offline or error state. */
-export function Loaded<T>({query, skeletonRows = 6, children}: Props<T>): ReactNode {
+function Missing({query, skeletonRows = 6}: Omit<Props<unknown>, 'children'>): ReactElement {
     const online = useOnline();
-    if (query.data !== undefined) {
-        return children(query.data);
-    }
     if (!online) {
         const retry = {title: 'Retry', onPress: checkConnection};
         return (
@@ -60,4 +56,16 @@ export function Loaded<T>({query, skeletonRows = 6, children}: Props<T>): ReactN
         );
     }
     return <Skeleton rows={skeletonRows} />;
+}
+
+/** Shows a query's data, cached or fresh; with none, its loading, offline or error state. */
+export function Loaded<T>({children, ...props}: Props<T>): ReactNode {
+    const {data} = props.query;
+    return data !== undefined ? (
+        children(data)
+    ) : (
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+            <Missing {...props} />
+        </ScrollView>
+    );
 }

@@ -38,30 +38,33 @@ export function Notice({tone = 'info', icon = ICONS[tone], title, message, actio
             aria-live="polite"
             style={[styles.notice, {backgroundColor: colors[ground]}]}>
             <Icon name={icon} size={16} color={ink} />
-            <View style={styles.words}>
-                {!!title && (
-                    <Text variant="strong" color={ink}>
-                        {title}
+            <View style={styles.body}>
+                <View style={styles.words}>
+                    {!!title && (
+                        <Text variant="strong" color={ink}>
+                            {title}
+                        </Text>
+                    )}
+                    <Text variant="detail" color={ink}>
+                        {message}
                     </Text>
+                </View>
+                {action && (
+                    <Touchable onPress={action.onPress}>
+                        <Text variant="label" color={ink} centered style={styles.link}>
+                            {action.title}
+                        </Text>
+                    </Touchable>
                 )}
-                <Text variant="detail" color={ink}>
-                    {message}
-                </Text>
             </View>
-            {action && (
-                <Touchable onPress={action.onPress} style={styles.action}>
-                    <Text variant="label" color={ink} centered style={styles.link}>
-                        {action.title}
-                    </Text>
-                </Touchable>
-            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     notice: {flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg},
-    words: {flex: 1, gap: 2, paddingVertical: space.sm},
-    action: {maxWidth: '35%'},
+    // An action that would leave the words less than their basis goes under them.
+    body: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md},
+    words: {flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: 2, paddingVertical: space.sm},
     link: {textDecorationLine: 'underline'},
 });

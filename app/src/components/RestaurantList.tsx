@@ -7,15 +7,14 @@ import {StyleSheet, View} from 'react-native';
 import {cuisineIcon, cuisineName} from '../services/cuisines';
 import {openingLabel, useIsFresh} from '../services/restaurantLists';
 import {space} from '../styles/theme';
-import {useOnline} from '../utils/connection';
 import {push} from '../utils/navigation/commands';
 import {Badge} from './Badge';
-import {Notice} from './Notice';
+import {OutOfDateNotice} from './OutOfDateNotice';
 import {Row} from './Row';
 import {Text} from './Text';
 import {usePullToRefresh} from './usePullToRefresh';
 
-export interface ListedRestaurant {
+interface ListedRestaurant {
     item: Restaurant;
     km?: number;
 }
@@ -60,33 +59,19 @@ export function RestaurantList({
     query,
     empty,
 }: RestaurantListProps & {empty?: ReactElement}): ReactElement {
-    const online = useOnline();
     const isFresh = useIsFresh(query);
     return (
-        <>
-            {online && query.error && (
-                <Notice
-                    tone="warning"
-                    title="This list may be out of date"
-                    message={query.error.message}
-                    action={{title: 'Retry', onPress: () => query.refetch()}}
-                />
+        <FlashList
+            data={restaurants}
+            keyExtractor={({item}) => item.id}
+            renderItem={({item: listed}) => (
+                <RestaurantRow {...listed} isFresh={isFresh} onPress={() => openRestaurant(componentId, listed.item)} />
             )}
-            <FlashList
-                data={restaurants}
-                keyExtractor={({item}) => item.id}
-                renderItem={({item: listed}) => (
-                    <RestaurantRow
-                        {...listed}
-                        isFresh={isFresh}
-                        onPress={() => openRestaurant(componentId, listed.item)}
-                    />
-                )}
-                ListEmptyComponent={empty}
-                maintainVisibleContentPosition={{disabled: true}}
-                {...usePullToRefresh(query.refetch)}
-            />
-        </>
+            ListHeaderComponent={<OutOfDateNotice error={query.error} refetch={query.refetch} />}
+            ListEmptyComponent={empty}
+            maintainVisibleContentPosition={{disabled: true}}
+            {...usePullToRefresh(query.refetch)}
+        />
     );
 }
 

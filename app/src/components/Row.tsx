@@ -1,16 +1,17 @@
 import {ListItem} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {type ColorName, size, space} from '../styles/theme';
 import {Icon, type IconName} from './Icon';
+import {Spread} from './Spread';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
 export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'disabled'> {
     title: string;
     subtitle?: string;
-    /** Shown on the right. */
-    value?: string;
+    /** Beside the title, or under it when there is no room. */
+    value?: string | ReactElement;
     icon?: IconName;
     /** Of the title and the icon. */
     color?: ColorName;
@@ -21,6 +22,18 @@ export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' |
     /** Under the subtitle. */
     children?: ReactNode;
     onPress?(): void;
+}
+
+const TITLE_LINE_HEIGHT = 20;
+
+/** After a value, it keeps to the value's line. */
+function Chevron({followsValue}: {followsValue: boolean}): ReactElement {
+    const height = TITLE_LINE_HEIGHT * useWindowDimensions().fontScale;
+    return (
+        <View style={followsValue && [styles.firstLine, {height}]}>
+            <Icon name="chevron-right" size={14} color="outline" />
+        </View>
+    );
 }
 
 export function Row(props: RowProps): ReactElement {
@@ -35,7 +48,18 @@ export function Row(props: RowProps): ReactElement {
                     </View>
                 )}
                 <View style={styles.content}>
-                    <Text color={color}>{title}</Text>
+                    <Spread>
+                        <Text color={color} style={styles.fitted}>
+                            {title}
+                        </Text>
+                        {typeof value === 'string' ? (
+                            <Text color="muted" style={styles.fitted}>
+                                {value}
+                            </Text>
+                        ) : (
+                            value
+                        )}
+                    </Spread>
                     {!!subtitle && (
                         <Text variant="detail" color="muted">
                             {subtitle}
@@ -43,12 +67,7 @@ export function Row(props: RowProps): ReactElement {
                     )}
                     {children}
                 </View>
-                {!!value && (
-                    <Text color="muted" style={styles.value}>
-                        {value}
-                    </Text>
-                )}
-                {trailing === undefined && onPress ? <Icon name="chevron-right" size={14} color="outline" /> : trailing}
+                {trailing === undefined && onPress ? <Chevron followsValue={!!value} /> : trailing}
             </View>
         </ListItem>
     );
@@ -65,6 +84,7 @@ const styles = StyleSheet.create({
     row: {minHeight: size.row, paddingVertical: space.sm, paddingHorizontal: space.lg},
     cells: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md},
     icon: {width: 28, alignItems: 'center'},
+    firstLine: {alignSelf: 'flex-start', justifyContent: 'center'},
+    fitted: {maxWidth: '100%'},
     content: {flex: 1, gap: 2},
-    value: {maxWidth: '45%', textAlign: 'right'},
 });

@@ -1,6 +1,6 @@
 import {makeStyles, useTheme} from '@rneui/themed';
 import {type ReactElement, type Ref, useState} from 'react';
-import {type StyleProp, TextInput, type TextInputProps, View, type ViewStyle} from 'react-native';
+import {TextInput, type TextInputProps, useWindowDimensions, View} from 'react-native';
 import {size, space, typeScale} from '../styles/theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
@@ -8,23 +8,18 @@ import {Text} from './Text';
 export interface TextFieldProps extends TextInputProps {
     label: string;
     error?: string;
-    containerStyle?: StyleProp<ViewStyle>;
+    /** In a row that wraps: the width that it needs at the normal text size. */
+    basis?: number;
     ref?: Ref<TextInput>;
 }
 
-export function TextField({
-    label,
-    error,
-    containerStyle,
-    style,
-    secureTextEntry,
-    ...input
-}: TextFieldProps): ReactElement {
+export function TextField({label, error, basis, style, secureTextEntry, ...input}: TextFieldProps): ReactElement {
     const [isRevealed, setIsRevealed] = useState(false);
     const styles = useStyles();
     const {colors} = useTheme().theme;
+    const {fontScale} = useWindowDimensions();
     return (
-        <View style={[styles.field, containerStyle]}>
+        <View style={[styles.field, !!basis && {flexGrow: basis, flexShrink: 1, flexBasis: basis * fontScale}]}>
             <Text variant="label" color="muted" aria-hidden>
                 {label}
             </Text>
@@ -33,7 +28,13 @@ export function TextField({
                     aria-label={label}
                     placeholderTextColor={colors.muted}
                     secureTextEntry={secureTextEntry && !isRevealed}
-                    style={[styles.input, secureTextEntry && styles.secret, !!error && styles.invalid, style]}
+                    style={[
+                        styles.input,
+                        input.multiline && styles.tall,
+                        secureTextEntry && styles.secret,
+                        !!error && styles.invalid,
+                        style,
+                    ]}
                     {...input}
                 />
                 {secureTextEntry && (
@@ -69,6 +70,7 @@ const useStyles = makeStyles(({colors}) => ({
         color: colors.text,
         backgroundColor: colors.background,
     },
+    tall: {minHeight: 96, textAlignVertical: 'top'},
     box: {justifyContent: 'center'},
     secret: {paddingRight: size.touch},
     eye: {position: 'absolute', right: 0},

@@ -1,6 +1,7 @@
 import type {CoveredTown} from '@click-collect/core/entities/place';
 import {formatDistance} from '@click-collect/core/rules/distance';
 import type {ReactElement} from 'react';
+import {plural} from '../services/plural';
 import type {IconName} from './Icon';
 import {Row} from './Row';
 
@@ -17,7 +18,7 @@ export function TownRow({town, icon = 'map-marker-alt', km, onPress}: Props): Re
     const {name, postcodes, restaurant_count: count} = town;
     const codes = postcodes.slice(0, POSTCODES_SHOWN).join(', ') + (postcodes.length > POSTCODES_SHOWN ? '…' : '');
     // Those of the next towns are listed too, so a town with none of its own is no dead end.
-    const restaurants = count === 0 ? 'No restaurant in town' : `${count} restaurant${count > 1 ? 's' : ''}`;
+    const restaurants = count === 0 ? 'No restaurant in town' : plural(count, 'restaurant');
     return (
         <Row
             icon={icon}

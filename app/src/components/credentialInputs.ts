@@ -1,4 +1,5 @@
 import type {TextInputProps} from 'react-native';
+import type {Submission} from './useSubmit';
 
 const VERBATIM = {autoCapitalize: 'none', autoCorrect: false} as const;
 
@@ -15,6 +16,11 @@ export const INPUTS = {
         placeholder: '8 characters or more',
     },
 } as const satisfies Record<string, TextInputProps>;
+
+/** For a form's last field. */
+export function submitOnReturn({submit}: Submission): TextInputProps {
+    return {enterKeyHint: 'go', onSubmitEditing: submit};
+}
 
 /** Return moves on without closing the keyboard. */
 export function onReturn(focusNext: () => void): TextInputProps {

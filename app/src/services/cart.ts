@@ -2,6 +2,7 @@ import type {Menu} from '@click-collect/core/entities/menu';
 import {MAX_LINE_QUANTITY, type Order, type OrderLine} from '@click-collect/core/entities/order';
 import {lineTotal, priceLine} from '@click-collect/core/rules/totals';
 import {createAccountStore} from '../utils/accountStore';
+import {plural} from './plural';
 
 /** What the menu did to a line since the customer chose it: a new price for each one, or none if it is gone. */
 export interface CartChange {
@@ -63,7 +64,7 @@ export function repriceCart({restaurant, categories}: Menu): void {
         return;
     }
     const items = new Map(categories.flatMap(category => category.items.map(item => [item.id, item])));
-    const changes = [...cart.changes];
+    const changes: CartChange[] = [];
     const lines = cart.lines.flatMap(line => {
         const fresh = priceLine(line, items.get(line.item_id));
         const price = fresh && {from: lineTotal({...line, qty: 1}), to: lineTotal({...fresh, qty: 1})};
@@ -72,7 +73,8 @@ export function repriceCart({restaurant, categories}: Menu): void {
         }
         return fresh ?? [];
     });
-    void cartStore.save({lines, changes});
+    const stillTrue = cart.changes.filter(earlier => !changes.some(({name}) => name === earlier.name));
+    void cartStore.save({lines, changes: [...stillTrue, ...changes]});
 }
 
 export function acknowledgeCartChanges(): void {
@@ -91,6 +93,5 @@ export function describeOptions({options}: OrderLine): string {
 }
 
 export function describeCount(lines: readonly OrderLine[]): string {
-    const count = itemCount(lines);
-    return `${count} ${count === 1 ? 'item' : 'items'}`;
+    return plural(itemCount(lines), 'item');
 }

@@ -7,7 +7,7 @@ import {beepAndVibrate} from '../utils/sound';
 import {changeOnBoard} from './board';
 
 /** What the customer shows at the counter. */
-export type Proof = {code: string} | {qrText: string};
+type Proof = {code: string} | {qrText: string};
 
 async function collect(proof: Proof): Promise<Order> {
     if ('code' in proof) {

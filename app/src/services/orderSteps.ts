@@ -6,7 +6,7 @@ import {confirm, showToast} from '../utils/navigation/overlays';
 import {queryClient} from '../utils/queryClient';
 import {changeOnBoard} from './board';
 
-export interface Step {
+interface Step {
     action: OrderAction;
     label: string;
     /** A step that ends the order asks first. */

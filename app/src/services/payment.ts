@@ -20,7 +20,7 @@ import {refreshWallet} from './wallet';
 const LOOK_UP_MS = 2 * SECOND;
 
 /** A payment whose outcome is not definite. It holds nothing of the card. */
-export interface Attempt {
+interface Attempt {
     key: string;
     sentAt: number;
     /** `pending`: the bank has not answered. `missing`: the server has not seen it, though it may be on its way. */
@@ -98,6 +98,10 @@ export async function pay(request: OrderRequest): Promise<void> {
     } finally {
         usePaymentProgress.setState({isBusy: false});
     }
+}
+
+export function dismissRefusal(): void {
+    usePaymentProgress.setState({refusal: null});
 }
 
 /** Frees Checkout from a bank that does not answer. That order goes on by itself, and shows under Orders. */

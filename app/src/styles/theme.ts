@@ -19,7 +19,7 @@ const light = {
     scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 export type ColorName = keyof Palette;
 
 const dark: Palette = {

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {Block} from '../../components/Block';
 import {Button} from '../../components/Button';
-import {INPUTS, onReturn} from '../../components/credentialInputs';
+import {INPUTS, onReturn, submitOnReturn} from '../../components/credentialInputs';
 import {FormField} from '../../components/FormField';
 import {FormScreen} from '../../components/FormScreen';
 import {SubmitButton} from '../../components/SubmitButton';
@@ -54,8 +54,7 @@ export const Password: ScreenComponent<'Account/Password'> = ({componentId}) => 
                     name="password"
                     label="New password"
                     {...INPUTS.newPassword}
-                    enterKeyHint="done"
-                    onSubmitEditing={submission.submit}
+                    {...submitOnReturn(submission)}
                 />
                 <Text variant="detail" color="muted">
                     Your other devices will be signed out.

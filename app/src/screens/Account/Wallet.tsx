@@ -9,7 +9,7 @@ import {Button} from '../../components/Button';
 import {EmptyBox} from '../../components/EmptyBox';
 import type {IconName} from '../../components/Icon';
 import {Loaded} from '../../components/Loaded';
-import {Notice} from '../../components/Notice';
+import {OutOfDateNotice} from '../../components/OutOfDateNotice';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
@@ -37,7 +37,8 @@ function TransactionRow({transaction, from}: {transaction: WalletTransaction; fr
             {...KINDS[kind]}
             // The wallet belongs to no restaurant, so its times are in the phone's zone.
             subtitle={formatDateTime(DateTime.fromISO(created_at).toISO()!)}
-            trailing={
+            trailing={null}
+            value={
                 <Text variant="strong" color={isCredit ? 'success' : 'text'}>
                     {`${isCredit ? '+' : ''}${formatEuros(amount_cents)}`}
                 </Text>
@@ -58,13 +59,6 @@ export const Wallet: ScreenComponent<'Account/Wallet'> = ({componentId}) => {
     return (
         <Screen footer={footer}>
             <WaitingTopUp />
-            {query.isRefetchError && (
-                <Notice
-                    tone="warning"
-                    message="This may be out of date."
-                    action={{title: 'Retry', onPress: () => query.refetch()}}
-                />
-            )}
             <Loaded query={query}>
                 {({balance_cents, transactions}) => (
                     <FlashList
@@ -74,6 +68,7 @@ export const Wallet: ScreenComponent<'Account/Wallet'> = ({componentId}) => {
                         maintainVisibleContentPosition={{disabled: true}}
                         ListHeaderComponent={
                             <>
+                                <OutOfDateNotice error={query.error} refetch={query.refetch} />
                                 <Balance cents={balance_cents} />
                                 <SectionHeader title="History" />
                             </>

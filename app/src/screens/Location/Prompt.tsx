@@ -39,7 +39,7 @@ export const LocationPrompt: ScreenComponent<'Location/Prompt'> = ({componentId}
     );
     return (
         <Screen footer={choices}>
-            <ScrollView contentContainerStyle={styles.explanation}>
+            <ScrollView tabIndex={0} contentContainerStyle={styles.explanation}>
                 <Icon name="map-marked-alt" size={64} color="primary" />
                 <Text role="heading" variant="title" centered>
                     Find restaurants near you

@@ -7,6 +7,7 @@ import {Badge} from '../../components/Badge';
 import {EmptyBox} from '../../components/EmptyBox';
 import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
+import {OutOfDateNotice} from '../../components/OutOfDateNotice';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
@@ -25,7 +26,7 @@ function OrderRow({componentId, order}: {componentId: string; order: Order}): Re
         <Row
             title={order.restaurant.name}
             subtitle={`${formatDateTime(order.pickup_at)}\n${describeCount(order.lines)} · ${formatEuros(order.total_cents)}`}
-            trailing={<Badge title={STATUS_NAMES[order.status]} tone={STATUS_TONES[order.status]} />}
+            value={<Badge title={STATUS_NAMES[order.status]} tone={STATUS_TONES[order.status]} />}
             onPress={() => push(componentId, 'Orders/Tracking', {orderId: order.id})}
         />
     );
@@ -35,13 +36,14 @@ const section = (title: string, orders: Order[]): (string | Order)[] => (orders.
 
 /** A tab stays mounted, so this one keeps watch over open orders and payments for the whole app. */
 export const OrderList: ScreenComponent<'Orders/List'> = ({componentId}) => {
-    const open = useOpenOrders().data;
+    const {data: open, error: openError} = useOpenOrders();
     const closed = useClosedOrders();
     const pullToRefresh = usePullToRefresh(refreshOrders);
     usePaymentWatch();
     useOnAppear(componentId, refreshOrders);
     useEffect(() => setTabBadge('Orders/List', open?.length ?? 0), [open?.length]);
 
+    const error = openError ?? closed.error;
     const past = closed.data ?? [];
     const current = open?.filter(({id}) => !past.some(order => order.id === id));
     const entries =
@@ -50,7 +52,7 @@ export const OrderList: ScreenComponent<'Orders/List'> = ({componentId}) => {
             : undefined;
     return (
         <Screen>
-            <Loaded query={{...closed, data: entries, refetch: refreshOrders}}>
+            <Loaded query={{...closed, data: entries, error, refetch: refreshOrders}}>
                 {data => (
                     <FlashList
                         data={data}
@@ -65,6 +67,7 @@ export const OrderList: ScreenComponent<'Orders/List'> = ({componentId}) => {
                             )
                         }
                         onEndReached={() => closed.hasNextPage && !closed.isFetching && closed.fetchNextPage()}
+                        ListHeaderComponent={<OutOfDateNotice error={error} refetch={refreshOrders} />}
                         ListEmptyComponent={
                             <EmptyBox
                                 icon="receipt"

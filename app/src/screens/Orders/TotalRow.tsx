@@ -6,5 +6,5 @@ import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 
 export function TotalRow({lines}: {lines: OrderLine[]}): ReactElement {
-    return <Row title="Total" trailing={<Text variant="heading">{formatEuros(orderTotal(lines))}</Text>} />;
+    return <Row title="Total" value={<Text variant="heading">{formatEuros(orderTotal(lines))}</Text>} />;
 }

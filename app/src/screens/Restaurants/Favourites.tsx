@@ -1,5 +1,4 @@
 import {nearestFirst} from '@click-collect/core/rules/distance';
-import {StyleSheet, View} from 'react-native';
 import {CartBar} from '../../components/CartBar';
 import {EmptyBox} from '../../components/EmptyBox';
 import {Loaded} from '../../components/Loaded';
@@ -19,23 +18,20 @@ export const Favourites: ScreenComponent<'Restaurants/Favourites'> = ({component
     useOnAppear(componentId, () => query.refetch());
     return (
         <Screen>
-            <View style={styles.fill}>
-                <Loaded query={query}>
-                    {favourites => (
-                        <RestaurantList
-                            componentId={componentId}
-                            query={query}
-                            restaurants={from ? nearestFirst(from, favourites) : favourites.map(item => ({item}))}
-                            empty={<EmptyBox icon="heart" title="Tap the heart on a restaurant to keep it here." />}
-                        />
-                    )}
-                </Loaded>
-            </View>
+            <Loaded query={query}>
+                {favourites => (
+                    <RestaurantList
+                        componentId={componentId}
+                        query={query}
+                        restaurants={from ? nearestFirst(from, favourites) : favourites.map(item => ({item}))}
+                        empty={<EmptyBox icon="heart" title="Tap the heart on a restaurant to keep it here." />}
+                    />
+                )}
+            </Loaded>
+
             <CartBar />
         </Screen>
     );
 };
 
 Favourites.options = titled('Favourites');
-
-const styles = StyleSheet.create({fill: {flex: 1}});

@@ -12,6 +12,7 @@ import {IconButton} from '../../components/IconButton';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Stepper} from '../../components/Stepper';
 import {Text} from '../../components/Text';
+import {toggled} from '../../components/toggled';
 import {addToCart, cartStore, roomInCart} from '../../services/cart';
 import {size, space} from '../../styles/theme';
 import {dismissModal} from '../../utils/navigation/commands';
@@ -59,14 +60,11 @@ export const ItemSheet: ScreenComponent<'Restaurants/ItemSheet'> = ({componentId
         <SafeAreaProvider style={styles.scrim}>
             <Pressable aria-hidden focusable={false} onPress={close} style={styles.outside} />
             <SafeAreaView edges={['bottom']} role="dialog" aria-modal aria-label={item.name} style={styles.sheet}>
-                <View style={styles.top}>
-                    <Text role="heading" variant="title" style={styles.grow}>
-                        {item.name}
-                    </Text>
-                    <IconButton icon="times" label="Close" color="muted" onPress={close} />
-                </View>
                 <ScrollView>
-                    <Block style={styles.about}>
+                    <Block>
+                        <Text role="heading" variant="title" style={styles.name}>
+                            {item.name}
+                        </Text>
                         {!!item.photo_url && <Image source={{uri: item.photo_url}} aria-hidden style={styles.photo} />}
                         {!!item.description && <Text color="muted">{item.description}</Text>}
                         <Text variant="strong">{formatEuros(item.price_cents)}</Text>
@@ -79,14 +77,13 @@ export const ItemSheet: ScreenComponent<'Restaurants/ItemSheet'> = ({componentId
                             title={label}
                             value={extra_cents > 0 ? `+${formatEuros(extra_cents)}` : undefined}
                             checked={optionIds.includes(id)}
-                            onPress={() =>
-                                setOptionIds(ids =>
-                                    ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id],
-                                )
-                            }
+                            onPress={() => setOptionIds(ids => toggled(ids, id))}
                         />
                     ))}
                 </ScrollView>
+                <View style={styles.close}>
+                    <IconButton icon="times" label="Close" color="muted" onPress={close} />
+                </View>
                 <Block style={styles.actions}>
                     <Stepper name={item.name} value={line.qty} min={1} max={room} onChange={setWanted} />
                     <Button
@@ -97,7 +94,7 @@ export const ItemSheet: ScreenComponent<'Restaurants/ItemSheet'> = ({componentId
                         }
                         disabled={room === 0}
                         onPress={add}
-                        style={styles.grow}
+                        style={styles.add}
                     />
                 </Block>
             </SafeAreaView>
@@ -113,13 +110,20 @@ const useStyles = makeStyles(({colors}) => ({
         width: '100%',
         maxWidth: size.readableWidth,
         alignSelf: 'center',
+        overflow: 'hidden',
         borderTopLeftRadius: space.lg,
         borderTopRightRadius: space.lg,
         backgroundColor: colors.background,
     },
-    top: {flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, padding: space.sm},
-    about: {paddingTop: 0},
+    name: {paddingRight: size.touch},
+    close: {
+        position: 'absolute',
+        top: space.sm,
+        right: space.sm,
+        borderRadius: size.touch,
+        backgroundColor: colors.fill,
+    },
     photo: {height: 180, borderRadius: size.radius, backgroundColor: colors.fill},
-    actions: {flexDirection: 'row'},
-    grow: {flex: 1},
+    actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+    add: {flexGrow: 1, maxWidth: '100%'},
 }));

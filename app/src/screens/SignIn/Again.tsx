@@ -3,7 +3,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {Block} from '../../components/Block';
-import {INPUTS} from '../../components/credentialInputs';
+import {INPUTS, submitOnReturn} from '../../components/credentialInputs';
 import {FormField} from '../../components/FormField';
 import {FormScreen} from '../../components/FormScreen';
 import {Notice} from '../../components/Notice';
@@ -47,8 +47,7 @@ export const SignInAgain: ScreenComponent<'SignIn/Again'> = ({componentId, onSig
                             name="password"
                             label="Password"
                             {...INPUTS.currentPassword}
-                            enterKeyHint="go"
-                            onSubmitEditing={byPassword.submit}
+                            {...submitOnReturn(byPassword)}
                         />
                         <SubmitButton title="Continue" {...byPassword} />
                     </>

@@ -16,7 +16,7 @@ function ChoiceLine({place, town, isRecent, onPress}: Choice & {onPress(): void}
     return place.covered ? (
         <Row icon={icon} title={place.label} onPress={onPress} />
     ) : (
-        <Row icon="ban" title={place.label} trailing={<Badge tone="neutral" title="Not covered" />} onPress={onPress} />
+        <Row icon="ban" title={place.label} value={<Badge tone="neutral" title="Not covered" />} onPress={onPress} />
     );
 }
 

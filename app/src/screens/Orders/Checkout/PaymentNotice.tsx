@@ -7,8 +7,8 @@ import {confirm} from '../../../utils/navigation/overlays';
 /** Where another notice on the screen gives the cause and the way forward, these only add that nothing was taken. */
 const REFUSALS: Partial<Record<ApiError['code'], string>> = {
     slot_unavailable: 'That pickup time has gone. Nothing was charged.',
-    price_changed: 'Prices have changed. Nothing was charged. Check the new total, then pay again.',
-    item_unavailable: 'Something has sold out. Nothing was charged. Check your cart, then pay again.',
+    price_changed: 'Prices have changed. Nothing was charged.',
+    item_unavailable: 'Something has sold out. Nothing was charged.',
     insufficient_balance: 'Your balance no longer covers this order. Nothing was charged. Top up, or pay by card.',
     card_declined: 'Your card was declined. Nothing was charged. Check its details, or try another way to pay.',
 };

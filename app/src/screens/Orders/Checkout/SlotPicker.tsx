@@ -6,6 +6,7 @@ import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
 import {space} from '../../../styles/theme';
 import type {SlotChoice} from './useSlotChoice';
 
@@ -21,17 +22,9 @@ export function SlotPicker({
     const [shown, setShown] = useState(SHOWN_AT_FIRST);
     return (
         <Loaded query={query} skeletonRows={1}>
-            {({slots, paused, now}) =>
+            {({slots, now}) =>
                 slots.length === 0 ? (
-                    <Notice
-                        tone="warning"
-                        icon="clock"
-                        message={
-                            paused
-                                ? 'This restaurant has paused orders. Your cart is kept for when it resumes.'
-                                : 'No pickup times left today'
-                        }
-                    />
+                    <Row icon="clock" title="None on offer" />
                 ) : (
                     <Block style={styles.block}>
                         <View role="radiogroup" aria-label="Pickup time" style={styles.grid}>
@@ -59,9 +52,18 @@ export function SlotPicker({
     );
 }
 
-/** Offers the next slot in one tap when the chosen one has gone. */
+/** Says why there is no time to pay for, and offers the next slot in one tap when the chosen one has gone. */
 export function SlotNotice({choice: {query, lost, select}}: {choice: SlotChoice}): ReactNode {
-    const slots = query.data?.slots ?? [];
+    if (!query.data) {
+        return null;
+    }
+    const {slots, paused} = query.data;
+    if (slots.length === 0) {
+        const message = paused
+            ? 'This restaurant has paused orders. Your cart is kept for when it resumes.'
+            : 'No pickup times left today';
+        return <Notice tone="warning" icon="clock" message={message} />;
+    }
     const next = lost && (slots.find(slot => Date.parse(slot) > Date.parse(lost)) ?? slots.at(-1));
     return (
         !!next && (

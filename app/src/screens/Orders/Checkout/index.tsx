@@ -6,7 +6,7 @@ import {Button} from '../../../components/Button';
 import {EmptyBox} from '../../../components/EmptyBox';
 import {FormScreen} from '../../../components/FormScreen';
 import {Notice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
+import {PinnedNotices} from '../../../components/PinnedNotices';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {TestPaymentsNotice} from '../../../components/TestPaymentsNotice';
 import {Text} from '../../../components/Text';
@@ -59,15 +59,17 @@ function OrderForm({restaurant, lines, cardForm}: Props): ReactElement {
 
     const footer = (
         <>
-            <CartChanges />
-            {!isPaying && <SlotNotice choice={slotChoice} />}
-            {total < MINIMUM_ORDER_CENTS && (
-                <Notice
-                    tone="warning"
-                    message={`The minimum order is ${formatEuros(MINIMUM_ORDER_CENTS)}. Add a little more to pay.`}
-                />
-            )}
-            <PaymentNotice />
+            <PinnedNotices>
+                <PaymentNotice />
+                <CartChanges />
+                {!isPaying && <SlotNotice choice={slotChoice} />}
+                {total < MINIMUM_ORDER_CENTS && (
+                    <Notice
+                        tone="warning"
+                        message={`The minimum order is ${formatEuros(MINIMUM_ORDER_CENTS)}. Add a little more to pay.`}
+                    />
+                )}
+            </PinnedNotices>
             <Block>
                 <Button
                     title={`${attemptState === 'missing' ? 'Retry' : 'Pay'} · ${formatEuros(total)}`}
@@ -81,10 +83,11 @@ function OrderForm({restaurant, lines, cardForm}: Props): ReactElement {
     return (
         <FormScreen footer={footer}>
             <TestPaymentsNotice />
-            <SectionHeader title={restaurant.name} />
-            <CartLines lines={lines} locked={isPaying} />
+            {/* First, so that a long cart cannot hide it from someone who pays without scrolling. */}
             <SectionHeader title="Pickup time" />
             <SlotPicker choice={slotChoice} locked={isPaying} />
+            <SectionHeader title={restaurant.name} />
+            <CartLines lines={lines} locked={isPaying} />
             <SectionHeader title="Payment" />
             <PaymentChoices choice={paymentChoice} cardForm={cardForm} />
             <Block plain>
@@ -109,7 +112,7 @@ export const Checkout: ScreenComponent<'Orders/Checkout'> = ({componentId}) => {
         return <OrderForm restaurant={restaurant} lines={lines} cardForm={cardForm} />;
     }
     return (
-        <Screen>
+        <FormScreen>
             <CartChanges />
             <PaymentNotice />
             {!isBusy && (
@@ -119,7 +122,7 @@ export const Checkout: ScreenComponent<'Orders/Checkout'> = ({componentId}) => {
                     action={{title: 'Keep browsing', onPress: () => dismissModal(componentId)}}
                 />
             )}
-        </Screen>
+        </FormScreen>
     );
 };
 

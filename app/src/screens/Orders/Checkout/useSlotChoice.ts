@@ -1,6 +1,7 @@
 import type {SlotsReply} from '@click-collect/core/entities/restaurant';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
+import {dismissRefusal} from '../../../services/payment';
 import {useSlots} from '../../../services/slots';
 
 export interface SlotChoice {
@@ -15,11 +16,19 @@ export interface SlotChoice {
 /** The first slot is preselected once. After that only the customer moves the choice. */
 export function useSlotChoice(restaurantId: string): SlotChoice {
     const query = useSlots(restaurantId);
-    const [chosen, select] = useState<string | null>(null);
+    const [chosen, setChosen] = useState<string | null>(null);
     const slots = query.data?.slots ?? [];
     if (!chosen && slots[0]) {
-        select(slots[0]);
+        setChosen(slots[0]);
     }
     const isOffered = !!chosen && slots.includes(chosen);
+
+    function select(slot: string): void {
+        setChosen(slot);
+        if (!isOffered) {
+            dismissRefusal();
+        }
+    }
+
     return {query, selected: isOffered ? chosen : null, lost: isOffered ? null : chosen, select};
 }

@@ -26,10 +26,19 @@ export function Steps({status}: {status: OrderStatus}): ReactNode {
                         aria-label={`${STATUS_NAMES[step]}: ${index <= reached ? 'done' : 'to come'}`}
                         style={styles.step}>
                         <View style={styles.track}>
+                            <View
+                                style={[styles.line, index <= reached && styles.done, index === 0 && styles.hidden]}
+                            />
                             <View style={[styles.dot, index <= reached && styles.done]}>
                                 {index <= reached && <Icon name="check" size={10} color="onPrimary" />}
                             </View>
-                            {index < STEPS.length - 1 && <View style={[styles.line, index < reached && styles.done]} />}
+                            <View
+                                style={[
+                                    styles.line,
+                                    index < reached && styles.done,
+                                    step === 'collected' && styles.hidden,
+                                ]}
+                            />
                         </View>
                         <Text
                             variant={index === reached ? 'strong' : 'body'}
@@ -44,8 +53,8 @@ export function Steps({status}: {status: OrderStatus}): ReactNode {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    step: {flexDirection: 'row', gap: space.md},
-    track: {alignItems: 'center'},
+    step: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+    track: {alignSelf: 'stretch', alignItems: 'center'},
     dot: {
         width: DOT,
         height: DOT,
@@ -55,6 +64,7 @@ const useStyles = makeStyles(({colors}) => ({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    line: {flexGrow: 1, minHeight: space.sm, width: 2, backgroundColor: colors.divider},
+    line: {flexGrow: 1, minHeight: space.xs, width: 2, backgroundColor: colors.divider},
+    hidden: {opacity: 0},
     done: {backgroundColor: colors.success, borderColor: colors.success},
 }));

@@ -45,7 +45,11 @@ function Details({order, isStale}: {order: Order; isStale: boolean}): ReactEleme
             {!!refund && <Notice icon="undo" message={refund} />}
             {!!pickup_code && isOpen(status) && wasPaid(order) && <PickupCode orderId={order.id} code={pickup_code} />}
             <SectionHeader title={restaurant.name} />
-            <Row icon="clock" title="Pickup" subtitle={formatDateTime(order.pickup_at)} />
+            <Row
+                icon="clock"
+                title={isOpen(status) ? 'Pickup' : 'Was due'}
+                subtitle={formatDateTime(order.pickup_at)}
+            />
             <ContactRows restaurant={restaurant} />
             <SectionHeader title={`${wasPaid(order) ? 'Receipt' : 'Not paid'} · order ${order.number}`} />
             <OrderLines lines={order.lines} />

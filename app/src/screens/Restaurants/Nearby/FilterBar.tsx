@@ -3,6 +3,7 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
+import {toggled} from '../../../components/toggled';
 import {cuisineName} from '../../../services/cuisines';
 import {space} from '../../../styles/theme';
 
@@ -29,8 +30,6 @@ export function FilterBar({restaurants, filters, onChange}: Props): ReactElement
     const {openNow, cuisines} = filters;
     // A chosen cuisine stays on offer when its last restaurant goes, or it could not be switched off.
     const tags = [...new Set([...cuisines, ...restaurants.flatMap(({cuisine_tags}) => cuisine_tags)])].sort();
-    const toggled = (tag: string): string[] =>
-        cuisines.includes(tag) ? cuisines.filter(other => other !== tag) : [...cuisines, tag];
     return (
         <View role="group" aria-label="Filters" style={styles.bar}>
             <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
@@ -46,7 +45,7 @@ export function FilterBar({restaurants, filters, onChange}: Props): ReactElement
                         role="checkbox"
                         title={cuisineName(tag)}
                         checked={cuisines.includes(tag)}
-                        onPress={() => onChange({openNow, cuisines: toggled(tag)})}
+                        onPress={() => onChange({openNow, cuisines: toggled(cuisines, tag)})}
                     />
                 ))}
             </ScrollView>

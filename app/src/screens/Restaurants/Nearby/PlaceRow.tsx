@@ -22,7 +22,8 @@ export function PlaceRow({location}: {location: SavedLocation}): ReactElement {
             // Unknown text can be long, and this row does not scroll.
             title={location.kind === 'unknown' ? 'Unknown place' : location.label}
             subtitle={originOf(location, isLost)}
-            trailing={
+            trailing={null}
+            value={
                 <Text variant="strong" color="primary">
                     Change
                 </Text>

@@ -1,29 +1,19 @@
 import type {Point} from '@click-collect/core/entities/place';
-import {type ReactElement, useEffect, useState} from 'react';
-import {Navigation} from 'react-native-navigation';
+import {type ReactElement, useState} from 'react';
 import {EmptyBox} from '../../../components/EmptyBox';
 import {RestaurantList, type RestaurantListProps} from '../../../components/RestaurantList';
-import {useTopBarButtons} from '../../../utils/navigation/hooks';
+import {useTopBarAction} from '../../../components/useTopBarAction';
 import {FilterBar, NO_FILTERS, passes} from './FilterBar';
 import {RestaurantMap} from './RestaurantMap';
 
-const VIEW_BUTTON = 'view';
-
-function useMapToggle(componentId: string): [showsMap: boolean, toggle: () => void] {
-    const [showsMap, setShowsMap] = useState(false);
-    const toggle = (): void => setShowsMap(!showsMap);
-    useTopBarButtons(componentId, {[VIEW_BUTTON]: toggle});
-    useEffect(() => {
-        const rightButtons = [{id: VIEW_BUTTON, text: showsMap ? 'List' : 'Map'}];
-        Navigation.mergeOptions(componentId, {topBar: {rightButtons}});
-        return () => Navigation.mergeOptions(componentId, {topBar: {rightButtons: []}});
-    }, [componentId, showsMap]);
-    return [showsMap, toggle];
-}
+const SHOW_MAP = {text: 'Map'};
+const SHOW_LIST = {text: 'List'};
 
 export function Results({restaurants, from, ...source}: RestaurantListProps & {from: Point}): ReactElement {
     const [filters, setFilters] = useState(NO_FILTERS);
-    const [showsMap, toggleMap] = useMapToggle(source.componentId);
+    const [showsMap, setShowsMap] = useState(false);
+    const toggleMap = (): void => setShowsMap(!showsMap);
+    useTopBarAction(source.componentId, showsMap ? SHOW_LIST : SHOW_MAP, toggleMap);
     const shown = restaurants.filter(({item}) => passes(item, filters));
     const clear = {title: 'Clear filters', onPress: () => setFilters(NO_FILTERS)};
     return (

@@ -21,9 +21,14 @@ export const MenuRow = memo(function MenuItemRow({restaurant, item}: Props): Rea
         <Row
             leading={<ItemPhoto url={item.photo_url} icon={cuisineIcon(restaurant.cuisine_tags)} />}
             title={item.name}
-            subtitle={item.description}
-            trailing={<Text variant="strong">{formatEuros(item.price_cents)}</Text>}
+            trailing={null}
+            value={<Text variant="strong">{formatEuros(item.price_cents)}</Text>}
             onPress={() => showSheet('Restaurants/ItemSheet', {restaurant, item})}>
+            {!!item.description && (
+                <Text variant="detail" color="muted" numberOfLines={3}>
+                    {item.description}
+                </Text>
+            )}
             {inCart > 0 && <Text variant="label" color="primary">{`${inCart} in your cart`}</Text>}
         </Row>
     );

@@ -1,6 +1,7 @@
 import type {Menu, MenuItem} from '@click-collect/core/entities/menu';
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useMemo} from 'react';
+import {ScrollView} from 'react-native';
 import {CartBar} from '../../../components/CartBar';
 import {EmptyBox} from '../../../components/EmptyBox';
 import {Loaded} from '../../../components/Loaded';
@@ -52,11 +53,13 @@ export const Restaurant: ScreenComponent<'Restaurants/Restaurant'> = ({component
     return (
         <Screen>
             {hasCode(query.error, 'not_found') ? (
-                <EmptyBox
-                    icon="store-slash"
-                    title="This restaurant is no longer a partner"
-                    message="Go back to choose another."
-                />
+                <ScrollView>
+                    <EmptyBox
+                        icon="store-slash"
+                        title="This restaurant is no longer a partner"
+                        message="Go back to choose another."
+                    />
+                </ScrollView>
             ) : (
                 <Loaded query={query}>{menu => <MenuList componentId={componentId} menu={menu} />}</Loaded>
             )}

@@ -1,18 +1,13 @@
 import type {Restaurant} from '@click-collect/core/entities/restaurant';
-import {useEffect} from 'react';
-import {Navigation} from 'react-native-navigation';
 import filledHeart from '../../../../assets/icons/heart-filled.png';
 import heart from '../../../../assets/icons/heart.png';
+import {useTopBarAction} from '../../../components/useTopBarAction';
 import {useHeart} from '../../../services/favourites';
-import {useTopBarButtons} from '../../../utils/navigation/hooks';
+
+const ADD = {icon: heart, accessibilityLabel: 'Add to favourites'};
+const REMOVE = {icon: filledHeart, accessibilityLabel: 'Remove from favourites'};
 
 export function useHeartButton(componentId: string, restaurant: Restaurant): void {
     const {isFavourite, toggle} = useHeart(restaurant);
-    useTopBarButtons(componentId, {heart: toggle});
-    useEffect(() => {
-        const look = isFavourite
-            ? {icon: filledHeart, accessibilityLabel: 'Remove from favourites'}
-            : {icon: heart, accessibilityLabel: 'Add to favourites'};
-        Navigation.mergeOptions(componentId, {topBar: {rightButtons: [{id: 'heart', ...look}]}});
-    }, [componentId, isFavourite]);
+    useTopBarAction(componentId, isFavourite ? REMOVE : ADD, toggle);
 }

@@ -3,7 +3,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {Block} from '../../../components/Block';
-import {INPUTS, onReturn} from '../../../components/credentialInputs';
+import {INPUTS, onReturn, submitOnReturn} from '../../../components/credentialInputs';
 import {FormField} from '../../../components/FormField';
 import {SubmitButton} from '../../../components/SubmitButton';
 import {useSubmit} from '../../../components/useSubmit';
@@ -21,8 +21,7 @@ export function SignInForm({email, onEmail}: SharedEmail): ReactElement {
                 name="password"
                 label="Password"
                 {...INPUTS.currentPassword}
-                enterKeyHint="go"
-                onSubmitEditing={submission.submit}
+                {...submitOnReturn(submission)}
             />
             <SubmitButton title="Sign in" {...submission} />
         </Block>

@@ -3,7 +3,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {Block} from '../../../components/Block';
-import {INPUTS, onReturn} from '../../../components/credentialInputs';
+import {INPUTS, onReturn, submitOnReturn} from '../../../components/credentialInputs';
 import {FormField} from '../../../components/FormField';
 import {SubmitButton} from '../../../components/SubmitButton';
 import {useSubmit} from '../../../components/useSubmit';
@@ -32,8 +32,7 @@ export function SignUpForm({email, onEmail}: SharedEmail): ReactElement {
                 name="password"
                 label="Password"
                 {...INPUTS.newPassword}
-                enterKeyHint="go"
-                onSubmitEditing={submission.submit}
+                {...submitOnReturn(submission)}
             />
             <SubmitButton title="Create account" {...submission} />
         </Block>

@@ -1,22 +1,17 @@
-import {type ReactNode, useEffect} from 'react';
-import {Navigation} from 'react-native-navigation';
+import type {ReactNode} from 'react';
 import {Notice} from '../../../components/Notice';
+import {useTopBarAction} from '../../../components/useTopBarAction';
 import {changeRestaurant, useOwnMenu} from '../../../services/ownRestaurant';
-import {useTopBarButtons} from '../../../utils/navigation/hooks';
 import {showFailure} from '../../../utils/navigation/overlays';
+
+const PAUSE = {text: 'Pause orders'};
 
 const setPaused = (paused: boolean): unknown => changeRestaurant({paused}).catch(showFailure);
 
 /** Pause is in the top bar and Resume in a notice, so that a double tap cannot undo itself. */
 export function Pause({componentId}: {componentId: string}): ReactNode {
     const paused = useOwnMenu().data?.restaurant.paused;
-
-    useTopBarButtons(componentId, {pause: () => setPaused(true)});
-    useEffect(() => {
-        const rightButtons = paused ? [] : [{id: 'pause', text: 'Pause orders'}];
-        Navigation.mergeOptions(componentId, {topBar: {rightButtons}});
-    }, [componentId, paused]);
-
+    useTopBarAction(componentId, paused ? null : PAUSE, () => setPaused(true));
     return (
         paused && (
             <Notice

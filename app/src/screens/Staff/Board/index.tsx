@@ -5,6 +5,7 @@ import {useEffect} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
+import {PinnedNotices} from '../../../components/PinnedNotices';
 import {Screen} from '../../../components/Screen';
 import {useBoard, useBoardClock} from '../../../services/board';
 import {checkConnection} from '../../../utils/connection';
@@ -40,20 +41,22 @@ export const Board: ScreenComponent<'Staff/Board'> = ({componentId}) => {
         void board.refetch();
     }
 
-    // Notices that come unbidden go below the cards, where they move no button.
+    // Notices go below the cards, where they move no button.
     return (
         <Screen wide>
-            <Pause componentId={componentId} />
             <Loaded query={board}>{({orders}) => <Layout orders={orders} now={now} refetch={board.refetch} />}</Loaded>
-            <Departures orders={board.data?.orders} />
-            {board.data && isStale && (
-                <Notice
-                    tone="warning"
-                    title="The board is not up to date"
-                    message={`New orders may be missing. Last updated ${ageMs < MINUTE ? 'under a minute' : formatSpan(ageMs)} ago.`}
-                    action={{title: 'Retry', onPress: retry}}
-                />
-            )}
+            <PinnedNotices>
+                <Departures orders={board.data?.orders} />
+                {board.data && isStale && (
+                    <Notice
+                        tone="warning"
+                        title="The board is not up to date"
+                        message={`New orders may be missing. Last updated ${ageMs < MINUTE ? 'under a minute' : formatSpan(ageMs)} ago.`}
+                        action={{title: 'Retry', onPress: retry}}
+                    />
+                )}
+                <Pause componentId={componentId} />
+            </PinnedNotices>
         </Screen>
     );
 };

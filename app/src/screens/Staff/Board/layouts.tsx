@@ -8,6 +8,7 @@ import {Notice} from '../../../components/Notice';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {usePullToRefresh} from '../../../components/usePullToRefresh';
 import {STATUS_NAMES} from '../../../services/orderWording';
+import {plural} from '../../../services/plural';
 import {space} from '../../../styles/theme';
 import {OrderCard} from './OrderCard';
 
@@ -74,7 +75,7 @@ export function Queue({orders, ...rest}: Props): ReactElement {
             {unanswered.length > 0 && (
                 <Notice
                     icon="bell"
-                    message={`${unanswered.length} new ${unanswered.length === 1 ? 'order' : 'orders'} to answer`}
+                    message={`${plural(unanswered.length, 'new order')} to answer`}
                     action={{title: 'Show', onPress: showFirst}}
                 />
             )}

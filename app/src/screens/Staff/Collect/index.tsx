@@ -37,7 +37,7 @@ export const Collect: ScreenComponent<'Staff/Collect'> = ({componentId}) => {
                         <Button title="Next customer" onPress={startOver} />
                     </Block>
                 }>
-                <ScrollView>
+                <ScrollView tabIndex={0}>
                     <HandOver order={collection.data} />
                 </ScrollView>
             </Screen>
@@ -47,9 +47,6 @@ export const Collect: ScreenComponent<'Staff/Collect'> = ({componentId}) => {
     return (
         <FormScreen>
             <Scanner isActive={isVisible} onScan={qrText => collection.submit({qrText})} />
-            {collection.error && (
-                <Refusal error={collection.error} onRetry={() => collection.submit(collection.variables!)} />
-            )}
             <Block>
                 <FormField
                     control={form.control}
@@ -64,6 +61,9 @@ export const Collect: ScreenComponent<'Staff/Collect'> = ({componentId}) => {
                     onSubmitEditing={() => submitTyped()}
                     style={styles.code}
                 />
+                {collection.error && (
+                    <Refusal error={collection.error} onRetry={() => collection.submit(collection.variables!)} />
+                )}
                 <Button title="Collect" busy={collection.isPending} onPress={() => submitTyped()} />
             </Block>
             <WithoutCode onCode={code => collection.submit({code})} />

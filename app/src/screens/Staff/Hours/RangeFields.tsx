@@ -24,8 +24,8 @@ export function RangeFields({name, range, onChange, onRemove}: Props): ReactElem
     return (
         <>
             <SectionHeader title={name} />
-            <Row title="Opens" trailing={picker('open')} />
-            <Row title="Closes" subtitle={closingNote(range)} trailing={picker('close')} />
+            <Row title="Opens" value={picker('open')} />
+            <Row title="Closes" subtitle={closingNote(range)} value={picker('close')} />
             <Row title={`Remove ${name.toLowerCase()}`} color="error" trailing={null} onPress={onRemove} />
         </>
     );

@@ -1,7 +1,7 @@
 import {MAX_ITEM_OPTIONS} from '@click-collect/core/entities/menu';
 import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Block} from '../../../components/Block';
 import {Button} from '../../../components/Button';
 import {FormField} from '../../../components/FormField';
@@ -12,6 +12,7 @@ import {space} from '../../../styles/theme';
 
 export function OptionFields({control}: Pick<ItemFormState, 'control'>): ReactElement {
     const {fields, append, remove} = useFieldArray({control, name: 'options'});
+    const labelHeight = space.xl * useWindowDimensions().fontScale;
     return (
         <>
             <SectionHeader title="Options" />
@@ -22,7 +23,7 @@ export function OptionFields({control}: Pick<ItemFormState, 'control'>): ReactEl
                             control={control}
                             name={`options.${index}.label`}
                             label={`Option ${index + 1}`}
-                            containerStyle={styles.label}
+                            basis={140}
                         />
                         <FormField
                             control={control}
@@ -31,9 +32,9 @@ export function OptionFields({control}: Pick<ItemFormState, 'control'>): ReactEl
                             aria-label={`Extra for option ${index + 1} in euros`}
                             placeholder="0.00"
                             inputMode="decimal"
-                            containerStyle={styles.extra}
+                            basis={80}
                         />
-                        <View style={styles.remove}>
+                        <View style={{paddingTop: labelHeight}}>
                             <IconButton
                                 icon="trash-alt"
                                 color="error"
@@ -55,9 +56,4 @@ export function OptionFields({control}: Pick<ItemFormState, 'control'>): ReactEl
     );
 }
 
-const styles = StyleSheet.create({
-    option: {flexDirection: 'row', gap: space.sm},
-    label: {flex: 2},
-    extra: {flex: 1},
-    remove: {paddingTop: space.xl},
-});
+const styles = StyleSheet.create({option: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm}});

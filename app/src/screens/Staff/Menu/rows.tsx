@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {IconButton} from '../../../components/IconButton';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {Spread} from '../../../components/Spread';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {changeItem} from '../../../services/menuEditing';
@@ -43,11 +44,13 @@ export function ItemRow({item}: {item: MenuItem}): ReactElement {
                 onPress={() => showModal('Staff/ItemForm', {categoryId: item.category_id, item})}
                 style={[styles.wide, styles.words]}>
                 <Text>{item.name}</Text>
-                <Text variant="detail" color="muted">
-                    {formatEuros(item.price_cents)}
-                </Text>
+                <Spread>
+                    <Text variant="detail" color="muted">
+                        {formatEuros(item.price_cents)}
+                    </Text>
+                    {!item.available && <Badge title="Sold out" tone="warning" />}
+                </Spread>
             </Touchable>
-            {!item.available && <Badge title="Sold out" tone="warning" />}
             <Toggle
                 // The list reuses rows, and a change on its way belongs to one item.
                 key={item.id}
