@@ -21,7 +21,7 @@ test('a customer without location goes from an outside town to a restaurant on t
     await field.press('Enter');
     await see(page, 'The service is not yet available here');
 
-    await button(page, /Change$/).click();
+    await button(page, 'Change').click();
     await field.fill('pess');
     await button(page, /^Pessac 33600/).click();
     await page.reload();

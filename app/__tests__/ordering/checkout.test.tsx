@@ -75,7 +75,7 @@ test('a price raised just before Pay charges nothing, and the new total is asked
     await see('12:30');
     await editItem('Garlic bread', {price_cents: 700});
     await tap('Pay · €10.00');
-    await see(/^Prices have changed. Nothing was charged/);
+    await see('Prices have changed. Nothing was charged.');
     await see('Garlic bread is now €7.00 (it was €5.00).');
     expect(await balanceOf(customer)).toBe(2000);
     await tap('Pay · €14.00');
@@ -87,9 +87,13 @@ test('when the pizza sells out, the sauce alone cannot be paid for, and the mini
     await customerInPessac(2000);
     await checkOut('Marinara', 'Chilli oil');
     await see('12:30');
+    await editItem('Marinara', {price_cents: 1000});
+    await skipSeconds(16);
+    await see(/^Marinara is now €10.00/);
     await editItem('Marinara', {available: false});
     await skipSeconds(16);
     await see('Marinara is no longer available, and has left your cart.');
+    await seeNo(/Marinara is now/);
     await see(/^The minimum order is €1.00/);
     expect(control('Pay · €0.50')).toBeDisabled();
 });
@@ -104,6 +108,7 @@ test('a lost slot is not moved silently, and the next is one tap away', async ()
     await see(/^12:30 is no longer available/);
     expect(control(/^Pay ·/)).toBeDisabled();
     await tap('Take 12:45');
+    await seeNo(/^That pickup time has gone/);
     await pay();
     await seePaid();
     expect(await ordersOf(customer)).toMatchObject([{pickup_at: '2027-01-12T12:45:00+01:00'}]);

@@ -1,4 +1,4 @@
-import {device, launch, network, people, see, seeNo, skipSeconds, tap} from '../support';
+import {device, launch, network, people, pullToRefresh, see, seeNo, skipSeconds, tap} from '../support';
 import {balanceOf, checkOut, customerInPessac, editItem, ordersOf, pay, seePaid} from './steps';
 
 async function trackingAnOrder() {
@@ -85,6 +85,23 @@ test('a customer cancels a paid order after a question, and gets a receipt that 
     await tap('Cancelled');
     await see('1 × Margherita');
     await see('€12.50');
+});
+
+test('after a restart, an order that ends joins the past ones, and a failed reload is shown', async () => {
+    const {order, staff} = await trackingAnOrder();
+    await skipSeconds(2);
+    await launch();
+    await tap('Orders');
+    await see('Current');
+    await staff.advance(order.id, 'rejected');
+    await see('Past');
+    await see('Rejected');
+
+    await skipSeconds(1);
+    network.dropRequest('GET /orders?state=closed');
+    await pullToRefresh();
+    await tap('Retry', {near: 'This list may be out of date'});
+    await seeNo('This list may be out of date');
 });
 
 test('a cancellation that loses to Accept says so, and refunds nothing', async () => {

@@ -81,12 +81,16 @@ describe('staff miss no order', () => {
     });
 
     test('a poll that fails marks the board as stale until Retry', async () => {
+        network.live = false;
         await startShift();
         await see('No open orders');
         await skipSeconds(2);
         network.dropReply('GET /orders');
-        await skipSeconds(9);
-        await see('The board is not up to date');
+        // A second at a time, since the next poll would mend it.
+        await eventually(async () => {
+            await skipSeconds(1);
+            expect(texts()).toContain('The board is not up to date');
+        });
         await tap('Retry');
         await seeNo('The board is not up to date');
     });
