@@ -4,7 +4,6 @@ import type {FastifyInstance} from 'fastify';
 import {type Caller, findCaller} from '../services/accounts/sessions';
 import type {Context} from '../utils/context';
 import {RateLimited, Refusal} from '../utils/refusal';
-import {sharedRead} from '../utils/sharedRead';
 
 declare module 'fastify' {
     interface FastifyContextConfig {
@@ -16,8 +15,6 @@ declare module 'fastify' {
         caller: Caller;
     }
 }
-
-const callerWithToken = sharedRead(findCaller);
 
 export async function guardAccess(app: FastifyInstance, context: Context): Promise<void> {
     await app.register(rateLimit, {global: false});
@@ -33,7 +30,7 @@ export async function guardAccess(app: FastifyInstance, context: Context): Promi
             return;
         }
         const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-        const caller = token && (await callerWithToken(context, token));
+        const caller = token && (await findCaller(context, token));
         if (!caller) {
             throw new Refusal('unauthorized', 'Please sign in');
         }

@@ -1,6 +1,7 @@
 import {hash, randomBytes} from 'node:crypto';
 import type {Role} from '@click-collect/core/entities/account';
 import {MINUTE} from '@click-collect/core/rules/durations';
+import {batched, MAX_BATCH} from '../../utils/batched';
 import type {Context} from '../../utils/context';
 import {precompile} from '../../utils/database/precompile';
 import {Refusal} from '../../utils/refusal';
@@ -36,18 +37,30 @@ export async function openSession({db, clock}: Context, userId: string): Promise
     return token;
 }
 
-const selectCaller = precompile((db, {token_hash}: {token_hash: string}) =>
+const BATCH_PLACES = [...Array(MAX_BATCH).keys()];
+
+const selectCallers = precompile((db, hashes: string[]) =>
     db
         .selectFrom('sessions')
         .innerJoin('profiles', 'profiles.id', 'sessions.user_id')
         .select(['id', 'display_name', 'role', 'restaurant_id', 'token_hash', 'push_token'])
         .select('sessions.created_at as signed_in_at')
-        .where('token_hash', '=', token_hash),
+        .where(
+            'token_hash',
+            'in',
+            BATCH_PLACES.map(at => hashes[at]!),
+        ),
 );
 
-export async function findCaller({db}: Context, token: string): Promise<Caller | undefined> {
-    return (await selectCaller(db, {token_hash: hashToken(token)}))[0];
-}
+export const findCaller = batched(async (db, tokens: readonly string[]): Promise<(Caller | undefined)[]> => {
+    const hashes = tokens.map(hashToken);
+    // One prepared statement serves every batch: a short one repeats its first token.
+    const callers = await selectCallers(
+        db,
+        BATCH_PLACES.map(at => hashes[at] ?? hashes[0]!),
+    );
+    return hashes.map(token_hash => callers.find(caller => caller.token_hash === token_hash));
+});
 
 export function requireFreshSignIn({clock}: Context, caller: Caller): void {
     if (clock.now() - caller.signed_in_at >= FRESH_SIGN_IN_MS) {

@@ -1,7 +1,7 @@
+import {batched} from '../../utils/batched';
 import type {Context} from '../../utils/context';
 import {precompile} from '../../utils/database/precompile';
 import type {Database} from '../../utils/database/tables';
-import {sharedRead} from '../../utils/sharedRead';
 import {restaurantFromRow, type StoredRestaurant} from './reading';
 
 interface Directory {
@@ -18,7 +18,7 @@ const selectRevisionSum = precompile(db =>
 const directories = new WeakMap<Database, Directory>();
 
 /** Revisions only rise and restaurants are never deleted, so the sum of the revisions tells whether any has changed. */
-async function readDirectory({db}: Context): Promise<Directory> {
+async function readDirectory(db: Database): Promise<Directory> {
     const {revisionSum} = (await selectRevisionSum(db, {}))[0]!;
     let directory = directories.get(db);
     if (directory?.revisionSum !== revisionSum) {
@@ -33,5 +33,11 @@ async function readDirectory({db}: Context): Promise<Directory> {
     return directory;
 }
 
+const readForAll = batched(async (db, askers: readonly Context[]) =>
+    Array<Directory>(askers.length).fill(await readDirectory(db)),
+);
+
 /** The restaurants as they now stand, whichever process last changed one. */
-export const currentDirectory = sharedRead<Directory, void>(readDirectory);
+export function currentDirectory(context: Context): Promise<Directory> {
+    return readForAll(context, context);
+}
