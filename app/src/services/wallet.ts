@@ -20,7 +20,7 @@ export const walletStore = createAccountStore<Unacknowledged>('wallet', {topUp: 
 const queryKey = ['wallet'];
 
 /** The balance, with the pages of the history that have been loaded. */
-export function useWallet(): UseInfiniteQueryResult<Omit<Wallet, 'next_cursor'>> {
+export function useWallet(): UseInfiniteQueryResult<Pick<Wallet, 'balance_cents' | 'transactions'>> {
     return useInfiniteQuery({
         queryKey,
         queryFn: ({pageParam}) => api('GET /wallet', wallet, {query: {cursor: pageParam}}),

@@ -1,8 +1,16 @@
 import {z} from 'zod';
 
-export const id = z.uuid('Not a valid id');
+export const id = z.uuid('Not a valid id').toLowerCase();
 
-export const instant = z.iso.datetime({offset: true, error: 'Expected a time such as 2027-01-12T21:45:00+01:00'});
+const TIME_RULE = 'Expected a time such as 2027-01-12T21:45:00+01:00';
+
+export const instant = z.union(
+    [
+        z.iso.datetime({offset: true, error: TIME_RULE}),
+        z.iso.datetime({offset: true, precision: z.TimePrecision.Minute, error: TIME_RULE}),
+    ],
+    TIME_RULE,
+);
 
 export const cents = z.int();
 
@@ -20,6 +28,12 @@ export function optionalText(maxLength: number): z.ZodString {
 
 export function requiredText(maxLength: number): z.ZodString {
     return optionalText(maxLength).min(1, 'This cannot be empty');
+}
+
+/** Some of the fields. With none, the sender has misspelt them, and must not think that the change was made. */
+export function someOf<Change extends z.ZodObject>(optionalFields: Change): Change {
+    const rule = `Send at least one of ${Object.keys(optionalFields.shape).join(', ')}`;
+    return optionalFields.refine(change => Object.keys(change).length > 0, rule);
 }
 
 export const idParams = z.object({id});

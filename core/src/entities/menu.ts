@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {cents, id, optionalText, requiredText} from './fields';
+import {cents, id, optionalText, requiredText, someOf} from './fields';
 import {restaurant} from './restaurant';
 
 export const MAX_ITEM_OPTIONS = 50;
@@ -55,8 +55,8 @@ export const itemFields = z.object({
 });
 export type ItemFields = z.infer<typeof itemFields>;
 
-export const itemChange = itemFields.partial();
+export const itemChange = someOf(itemFields.partial());
 export type ItemChange = z.infer<typeof itemChange>;
 
-export const itemDraft = itemChange.required({name: true, price_cents: true});
+export const itemDraft = itemFields.partial().required({name: true, price_cents: true});
 export type ItemDraft = z.infer<typeof itemDraft>;

@@ -50,7 +50,7 @@ export const order = z.object({
     pickup_at: instant,
     /** Never sent to staff. */
     pickup_code: z.string().optional(),
-    lines: z.array(orderLine),
+    lines: z.array(orderLine.extend({order_id: id})),
     total_cents: cents,
     payment_method: paymentMethod,
     payment_ref: z.string().nullable(),
@@ -73,7 +73,7 @@ export type OrdersQuery = z.infer<typeof ordersQuery>;
 export const orderPage = z.object({orders: z.array(order), next_cursor: nextCursor, now: instant});
 export type OrderPage = z.infer<typeof orderPage>;
 
-const QUANTITY_RULE = `A quantity is 1 to ${MAX_LINE_QUANTITY}`;
+const QUANTITY_RULE = `Expected a whole number from 1 to ${MAX_LINE_QUANTITY}`;
 
 export const requestedLine = z.object({
     item_id: id,
@@ -88,7 +88,10 @@ export type RequestedLine = z.infer<typeof requestedLine>;
 
 export const payment = z.discriminatedUnion('method', [
     z.object({method: z.literal('wallet')}),
-    cardChoice.safeExtend({method: z.literal('card'), save: z.boolean().default(false)}),
+    // A retry may name no card at all, since the device keeps none.
+    z
+        .object({...cardChoice.shape, method: z.literal('card'), save: z.boolean().default(false)})
+        .refine(({card, card_id}) => !(card && card_id), 'Send either card or card_id'),
 ]);
 export type Payment = z.infer<typeof payment>;
 

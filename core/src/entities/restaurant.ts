@@ -1,9 +1,12 @@
 import {z} from 'zod';
 import {NEARBY_RADIUS_KM} from '../rules/distance';
-import {id, instant} from './fields';
+import {id, instant, someOf} from './fields';
 import {point, pointQuery, queryNumber} from './place';
 
-export const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time such as 11:30');
+export const timeOfDay = z
+    .string()
+    .overwrite(time => (time === '24:00' ? '00:00' : time))
+    .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time such as 11:30');
 
 /** Weekday 0 is Sunday. A close at or before the opening is on the next day. */
 export const openingRange = z.object({weekday: z.int().min(0).max(6), open: timeOfDay, close: timeOfDay});
@@ -49,5 +52,7 @@ export type NearbyReply = z.infer<typeof nearbyReply>;
 export const slotsReply = z.object({slots: z.array(instant), paused: z.boolean(), now: instant});
 export type SlotsReply = z.infer<typeof slotsReply>;
 
-export const restaurantChange = z.object({paused: z.boolean(), lead_time_min: leadTime, hours: openingHours}).partial();
+export const restaurantChange = someOf(
+    z.object({paused: z.boolean(), lead_time_min: leadTime, hours: openingHours}).partial(),
+);
 export type RestaurantChange = z.infer<typeof restaurantChange>;

@@ -15,6 +15,7 @@ export const walletTransaction = z.object({
 export type WalletTransaction = z.infer<typeof walletTransaction>;
 
 export const wallet = z.object({
+    user_id: id,
     balance_cents: cents,
     transactions: z.array(walletTransaction),
     next_cursor: nextCursor,

@@ -43,7 +43,7 @@ test('every bad row is listed with its line and column', async () => {
 
 test.each([
     ['', 'missing columns: dish_name, price'],
-    [Buffer.from('PK\x03\x04\0\0\xff', 'latin1'), 'expected CSV text'],
+    [Buffer.from('PK\x03\x04\0\0\xff', 'latin1'), 'saved as CSV'],
     ['dish_name,cost\nA,1', 'missing columns: price'],
     ['dish_name,price,Price\nA,1,2', 'repeats columns: price'],
     ['dish_name,price\n', 'found 0'],
@@ -56,4 +56,8 @@ test('a missing or oversized file is refused', async () => {
     truncateSync(file, 21 * 2 ** 20);
     await expect(readCsv(file, schema)).rejects.toThrow('the limit is 20 MB');
     await expect(readCsv(`${file}x`, schema)).rejects.toThrow('no such file');
+});
+
+test('a Windows file whose only accent is its last byte keeps it', async () => {
+    expect(await read(iconv.encode('price;dish_name\n2;Café', 'win1252'))).toEqual([{price: 2, dish_name: 'Café'}]);
 });

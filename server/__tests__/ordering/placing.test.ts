@@ -211,3 +211,26 @@ test('a customer pages through open and past orders, newest first', async () => 
     expect(await pages('&state=open')).toEqual([ids[0], ids[2], ids[4]]);
     expect(await pages('&state=closed')).toEqual([ids[1], ids[3]]);
 });
+
+describe('a client that is loose in its ways', () => {
+    test('may retry without the card, though it cannot order without one', async () => {
+        const {body} = await shop.pay(byCard(), {key: 'once'});
+        expect(await shop.pay({method: 'card'}, {key: 'once'})).toMatchObject({status: 200, body});
+        expect(await shop.pay({method: 'card'})).toMatchObject(refusal(400, 'invalid_request'));
+    });
+
+    test('may write ids in capitals and times without seconds', async () => {
+        const fields = {restaurant_id: shop.restaurant.id.toUpperCase(), pickup_at: '2027-01-12T11:30Z'};
+        expect(await shop.pay(byCard(), fields)).toMatchObject({status: 201, body: {pickup_at: PICKUP}});
+    });
+
+    test('does not lengthen order numbers by sending one key many times at once', async () => {
+        await times(8, () => shop.pay(byCard(), {key: 'once'}));
+        expect((await shop.order()).number).toMatch(/^\d{3,4}$/);
+    });
+
+    test('is told when a change names no field that exists', async () => {
+        const reply = await shop.staff.patch(`/restaurants/${shop.restaurant.id}`, {pause: true});
+        expect(reply).toMatchObject(refusal(400, 'invalid_request', expect.stringContaining('paused')));
+    });
+});

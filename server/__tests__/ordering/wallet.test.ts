@@ -76,6 +76,7 @@ describe('a customer who withdraws', () => {
 
     test('to a refused card keeps the balance', async () => {
         expect(await withdraw(CARDS.declined)).toMatchObject(refusal(402, 'card_declined'));
+        expect(await withdraw(CARDS.good)).toMatchObject(refusal(402, 'card_declined'));
         expect(await history()).toEqual([2000]);
     });
 

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {openSession} from '../../src/services/accounts/sessions';
-import {findCatalogue} from '../../src/services/catalogue/reading';
+import {catalogueAt} from '../../src/services/catalogue/reading';
 import type {startServer} from './server';
 
 type Server = Awaited<ReturnType<typeof startServer>>;
@@ -51,7 +51,7 @@ export async function addRestaurant(
             }
         }
     });
-    const {itemsById} = (await findCatalogue(context, id))!;
+    const {itemsById} = await catalogueAt(context, id, 1);
     return {id, ref: row.ref, category_id, items: [...itemsById.values()]};
 }
 

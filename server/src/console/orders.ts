@@ -9,8 +9,10 @@ import {findOrders, type OrderFilter, orderWithTrail, type TrailStep} from '../s
 import {readOrder} from '../services/orders/records';
 import {type MoneyContext, openMoneyContext} from '../services/payments/context';
 import type {Context} from '../utils/context';
+import {requireDatabase} from '../utils/database/open';
 import {moneyHeld} from '../utils/payments/open';
 import {invalid} from '../utils/refusal';
+import {readSettings} from '../utils/settings';
 import {tableLines} from '../utils/terminal';
 import {withContext} from './withContext';
 
@@ -35,6 +37,7 @@ const STEPS: Record<TrailStep['action'], string> = {
 
 /** A database of test money needs no PAYMENTS here. */
 function withMoney(work: (context: MoneyContext) => Promise<void>): Promise<void> {
+    requireDatabase(readSettings(process.env).DATABASE_URL);
     return withContext(async plain => {
         const {PAYMENTS} = plain.settings;
         if (!PAYMENTS && (await moneyHeld(plain.db)) === 'real') {
@@ -114,7 +117,7 @@ export function addOrderCommands(program: Command): void {
         .action(options => withContext(context => list(context, options)));
     order
         .command('show <id>')
-        .description('show an order with its whole trail')
+        .description('show an order with its whole trail, by the ID column of "order list"')
         .action((id: string) => withContext(context => show(context, id)));
     order
         .command('cancel <id>')

@@ -17,6 +17,9 @@ function asRefusal(error: FastifyError): Refusal | undefined {
         });
         return invalid(causes.join('; '));
     }
+    if (error.statusCode === 415) {
+        return invalid('Send JSON, with Content-Type: application/json');
+    }
     if (error.statusCode === 413) {
         return new Refusal('too_large', 'The request is too large');
     }

@@ -23,6 +23,7 @@ const API_HEADERS = Object.entries({
 /** Many clients send a JSON content type with every call, also with those that have no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
     const parseJson = app.getDefaultJsonParser('error', 'error');
+    app.removeAllContentTypeParsers();
     app.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, body, done) =>
         body === '' ? done(null, undefined) : parseJson(request, body, done),
     );

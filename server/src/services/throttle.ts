@@ -1,7 +1,11 @@
 import {hash} from 'node:crypto';
+import {MINUTE} from '@click-collect/core/rules/durations';
 import {sql} from 'kysely';
 import type {Context} from '../utils/context';
 import {RateLimited} from '../utils/refusal';
+import {USUAL_RATE_LIMIT} from '../utils/settings';
+
+const USUAL_WINDOW_MS = 10 * MINUTE;
 
 /** At most `max` attempts in the window that the first one opens. Counted in the database, so across processes. */
 export interface Limit {
@@ -9,6 +13,11 @@ export interface Limit {
     key: string;
     max: number;
     windowMs: number;
+}
+
+/** `usualMax` rises in proportion when RATE_LIMIT is above its default. */
+export function scaledLimit({settings}: Context, key: string, usualMax: number, windowMs = USUAL_WINDOW_MS): Limit {
+    return {key, max: Math.floor(usualMax * Math.max(1, settings.RATE_LIMIT / USUAL_RATE_LIMIT)), windowMs};
 }
 
 function keyHash({key}: Limit): string {
@@ -21,7 +30,11 @@ function keyHash({key}: Limit): string {
  */
 export async function countAttempt({db, clock}: Context, ...limits: Limit[]): Promise<void> {
     const now = clock.now();
-    await db.deleteFrom('attempts').where('expires_at', '<=', now).execute();
+    // A window that ends far ahead was opened before the clock was set back.
+    await db
+        .deleteFrom('attempts')
+        .where(eb => eb('expires_at', '<=', now).or('expires_at', '>', now + 2 * USUAL_WINDOW_MS))
+        .execute();
     await db.transaction().execute(async transaction => {
         for (const limit of limits) {
             const {used, expires_at} = await transaction

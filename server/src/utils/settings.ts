@@ -31,7 +31,7 @@ const settings = z
             .optional(),
         LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     })
-    .refine(({CLOCK, PAYMENTS}) => CLOCK === undefined || PAYMENTS === 'test', {
+    .refine(({CLOCK, PAYMENTS}) => CLOCK === undefined || (PAYMENTS ?? 'test') === 'test', {
         path: ['CLOCK'],
         error: 'The clock can be set only with PAYMENTS=test',
     });

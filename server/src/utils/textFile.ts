@@ -4,6 +4,8 @@ import iconv from 'iconv-lite';
 import {invalid} from './refusal';
 
 const MAX_FILE_MB = 20;
+/** chardet's confidence in UTF-8 for bytes that hold not one whole UTF-8 sequence. */
+const NO_EVIDENCE = 10;
 
 /** Reads UTF-8, UTF-16 or Windows-1252, which is what spreadsheets save. */
 export async function readTextFile(file: string): Promise<string> {
@@ -16,5 +18,6 @@ export async function readTextFile(file: string): Promise<string> {
     }
     const bytes = await readFile(file);
     // chardet is sure of Unicode only: among the 8-bit encodings, it takes some short French files for Czech.
-    return iconv.decode(bytes, analyse(bytes).find(({name}) => name.startsWith('UTF-'))?.name ?? 'windows-1252');
+    const unicode = analyse(bytes).find(({name, confidence}) => name.startsWith('UTF-') && confidence > NO_EVIDENCE);
+    return iconv.decode(bytes, unicode?.name ?? 'windows-1252');
 }

@@ -2,7 +2,7 @@ import {cardChoice, cardList, saveCardRequest, savedCard} from '@click-collect/c
 import {idempotencyHeaders, idParams, pageQuery} from '@click-collect/core/entities/fields';
 import {topUpRequest, wallet} from '@click-collect/core/entities/wallet';
 import {deleteAccount} from '../../services/accounts/deletion';
-import {listCards, removeCard, storeCard, tokenise} from '../../services/payments/cards';
+import {listCards, removeCard, saveCard} from '../../services/payments/cards';
 import type {MoneyContext} from '../../services/payments/context';
 import {readWallet} from '../../services/wallet/ledger';
 import {topUp} from '../../services/wallet/topUp';
@@ -57,7 +57,7 @@ export const walletRoutes: Routes<MoneyContext> = async (app, {context}) => {
         '/cards',
         {config, schema: {summary: 'Save a card', body: saveCardRequest, response: {201: savedCard}}},
         async ({caller, body}, reply) => {
-            const card = await storeCard(context, caller.id, await tokenise(context, body.card));
+            const card = await saveCard(context, caller.id, body.card);
             return reply.code(201).send(card);
         },
     );

@@ -2,9 +2,10 @@ import type {CancelReason, OrderStatus} from '@click-collect/core/entities/order
 import {formatEuros} from '@click-collect/core/rules/money';
 import {canApply, isOpen, type OrderAction, TRANSITIONS} from '@click-collect/core/rules/orderStates';
 import {orderTotal} from '@click-collect/core/rules/totals';
+import {wasPaid} from '@click-collect/core/rules/wasPaid';
 import type {Selectable} from 'kysely';
 import type {Database, Tables} from '../../utils/database/tables';
-import {reachedRestaurant, type StoredOrder} from '../orders/records';
+import {type StoredOrder} from '../orders/records';
 import type {Claim} from './provider';
 
 const PAGE = 2000;
@@ -27,7 +28,7 @@ function checkTotal({lines, total_cents}: StoredOrder): string | undefined {
 function checkHistory(order: StoredOrder, events: Event[]): string | undefined {
     let status: OrderStatus = order.payment_method === 'wallet' ? 'paid' : 'pending_payment';
     let reason: CancelReason | null = null;
-    let owed = order.payment_ref !== null && !reachedRestaurant(order);
+    let owed = order.payment_ref !== null && !wasPaid(order);
     for (const event of events.filter(({action}) => action in TRANSITIONS)) {
         const action = event.action as OrderAction;
         if (!canApply(action, status, event.created_at - order.pickup_at)) {
@@ -47,7 +48,7 @@ function checkHistory(order: StoredOrder, events: Event[]): string | undefined {
 
 function checkPayment(order: StoredOrder, entries: Entry[]): string | undefined {
     const {payment_method, total_cents, refund_status} = order;
-    if (payment_method === 'card' && reachedRestaurant(order) && order.payment_ref === null) {
+    if (payment_method === 'card' && wasPaid(order) && order.payment_ref === null) {
         return 'it counts as paid, with no charge';
     }
     const refund = refund_status ? [`refund ${formatEuros(total_cents)}`] : [];

@@ -31,7 +31,8 @@ export interface Outside {
 export async function checkOtherEntries(db: Database): Promise<Outside> {
     const found: Outside = {problems: [], claims: [], topUps: []};
     const expected = new Map<string, number>();
-    for (const {id, amount_cents, status} of await db.selectFrom('withdrawals').selectAll().execute()) {
+    const withdrawals = await db.selectFrom('withdrawals').selectAll().where('amount_cents', '!=', 0).execute();
+    for (const {id, amount_cents, status} of withdrawals) {
         expected.set(`withdrawal ${id}`, -amount_cents);
         if (status === 'declined') {
             expected.set(`refund ${id}`, amount_cents);

@@ -6,7 +6,6 @@ import {formatInstant} from '@click-collect/core/rules/zones';
 import type {Selectable} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import type {Context} from '../../utils/context';
-import {precompile} from '../../utils/database/precompile';
 import type {Database, Tables} from '../../utils/database/tables';
 
 const NEW_FOR_MS = 30 * DAY;
@@ -99,14 +98,4 @@ export async function catalogueAt({db}: Context, restaurantId: string, revision:
     const catalogue = {revision: row.revision, restaurant: restaurantFromRow(row), categories, itemsById};
     catalogues.set(restaurantId, catalogue);
     return catalogue;
-}
-
-const selectRevision = precompile((db, {id}: {id: string}) =>
-    db.selectFrom('restaurants').select('revision').where('id', '=', id),
-);
-
-/** Inactive restaurants are found too. */
-export async function findCatalogue(context: Context, restaurantId: string): Promise<Catalogue | undefined> {
-    const [row] = await selectRevision(context.db, {id: restaurantId});
-    return row && catalogueAt(context, restaurantId, row.revision);
 }

@@ -1,4 +1,5 @@
 import {isOpen, type OrderAction, TRANSITIONS} from '@click-collect/core/rules/orderStates';
+import {wasPaid} from '@click-collect/core/rules/wasPaid';
 import type {Updateable} from 'kysely';
 import type {Context} from '../../utils/context';
 import type {Tables} from '../../utils/database/tables';
@@ -6,7 +7,7 @@ import type {OrderEvent} from '../../utils/database/tables/money';
 import {inTransaction} from '../../utils/database/transactions';
 import type {MoneyContext} from '../payments/context';
 import {postToWallet} from '../wallet/ledger';
-import {type OrderRow, reachedRestaurant, readOrder} from './records';
+import {type OrderRow, readOrder} from './records';
 
 export interface Change {
     set: Updateable<Tables['orders']>;
@@ -24,7 +25,7 @@ export function transition(order: OrderRow, action: OrderAction, also?: Change['
 
 export function announce({feed}: MoneyContext, order: OrderRow): void {
     const {id, user_id, restaurant_id, status, version} = order;
-    const audiences = [user_id, reachedRestaurant(order) ? restaurant_id : null].filter(audience => audience !== null);
+    const audiences = [user_id, wasPaid(order) ? restaurant_id : null].filter(audience => audience !== null);
     feed.publish({audiences, message: {type: 'order', order_id: id, status, version}});
 }
 

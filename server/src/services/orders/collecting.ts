@@ -1,23 +1,18 @@
 import {HOUR, MINUTE} from '@click-collect/core/rules/durations';
 import {CODE_ALPHABET} from '@click-collect/core/rules/pickupCode';
+import {wasPaid} from '@click-collect/core/rules/wasPaid';
 import type {Context} from '../../utils/context';
 import {Refusal} from '../../utils/refusal';
-import {USUAL_RATE_LIMIT} from '../../utils/settings';
 import type {Caller} from '../accounts/sessions';
 import type {MoneyContext} from '../payments/context';
-import {countAttempt, forgiveAttempt, type Limit} from '../throttle';
+import {countAttempt, forgiveAttempt, scaledLimit} from '../throttle';
 import {applyAction, cannotApply} from './actions';
-import {IS_CLOSED, IS_OPEN, type OrderRow, reachedRestaurant, readOrderAs, selectOrders} from './records';
+import {IS_CLOSED, IS_OPEN, type OrderRow, readOrderAs, selectOrders} from './records';
 
 const WRONG_CODES_A_MINUTE = 20;
 
 /** After this, the code of a closed order is only a wrong code. */
 const CODE_MEMORY_MS = 24 * HOUR;
-
-function wrongCodeLimit({settings}: Context, staff: Caller): Limit {
-    const max = Math.floor(WRONG_CODES_A_MINUTE * Math.max(1, settings.RATE_LIMIT / USUAL_RATE_LIMIT));
-    return {key: `pickup-code ${staff.id}`, max, windowMs: MINUTE};
-}
 
 async function findByCode({db, clock}: Context, staff: Caller, code: string): Promise<OrderRow | undefined> {
     if ([...code].some(character => !CODE_ALPHABET.includes(character))) {
@@ -30,13 +25,13 @@ async function findByCode({db, clock}: Context, staff: Caller, code: string): Pr
     const order =
         (await withCode.where(IS_OPEN).executeTakeFirst()) ??
         (await lately.orderBy('updated_at', 'desc').executeTakeFirst());
-    return order && reachedRestaurant(order) ? order : undefined;
+    return order && wasPaid(order) ? order : undefined;
 }
 
 /** Without an id, the code alone finds the order. */
 export async function collectOrder(context: MoneyContext, staff: Caller, code: string, id?: string): Promise<OrderRow> {
     const order = await (id ? readOrderAs(context, staff, id) : findByCode(context, staff, code));
-    const limit = wrongCodeLimit(context, staff);
+    const limit = scaledLimit(context, `pickup-code ${staff.id}`, WRONG_CODES_A_MINUTE, MINUTE);
     await countAttempt(context, limit);
     if (order?.pickup_code !== code) {
         throw new Refusal('code_mismatch', 'Code does not match');

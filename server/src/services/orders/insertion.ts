@@ -17,6 +17,12 @@ const MOST_DIGITS = 7;
  */
 const digitsWhileCrowded = new LRUCache<string, number>({max: 1000, ttl: MINUTE});
 
+const digitsOf = (restaurantId: string): number => digitsWhileCrowded.get(restaurantId) ?? USUAL_DIGITS;
+
+export function lengthenNumbers(restaurantId: string): void {
+    digitsWhileCrowded.set(restaurantId, Math.min(digitsOf(restaurantId) + 1, MOST_DIGITS));
+}
+
 const insertDraft = precompile((db, draft: Omit<StoredOrder, 'seq'>) => {
     const {id, number, user_id, payment_key, restaurant_id, status, open, pickup_at, pickup_code, lines} = draft;
     const {total_cents, payment_method, charge_unknown, version, created_at, updated_at} = draft;
@@ -43,7 +49,7 @@ export async function insertOrder(
     lines: OrderLine[],
 ): Promise<StoredOrder | undefined> {
     const now = clock.now();
-    const digits = digitsWhileCrowded.get(restaurant_id) ?? USUAL_DIGITS;
+    const digits = digitsOf(restaurant_id);
     const draft: Omit<StoredOrder, 'seq'> = {
         id: timeOrderedId(),
         number: randomInt(10 ** (digits - 1), 10 ** digits),
@@ -68,8 +74,5 @@ export async function insertOrder(
         updated_at: now,
     };
     const [inserted] = await insertDraft(db, draft);
-    if (!inserted) {
-        digitsWhileCrowded.set(restaurant_id, Math.min(digits + 1, MOST_DIGITS));
-    }
     return inserted && Object.assign(draft, inserted);
 }

@@ -2,7 +2,7 @@ import type {OrderRequest, Payment, RequestedLine} from '@click-collect/core/ent
 import {precompile} from '../../utils/database/precompile';
 import {inTransaction} from '../../utils/database/transactions';
 import type {ChargedCard} from '../../utils/payments/provider';
-import {Refusal} from '../../utils/refusal';
+import {invalid, Refusal} from '../../utils/refusal';
 import type {Caller} from '../accounts/sessions';
 import {catalogueAt} from '../catalogue/reading';
 import {cardDeclined, cardGone, chosenCard, storeCard} from '../payments/cards';
@@ -10,7 +10,7 @@ import {chargeOrder} from '../payments/charges';
 import {askProvider, type MoneyContext} from '../payments/context';
 import {postToWallet} from '../wallet/ledger';
 import {announce} from './changes';
-import {insertOrder} from './insertion';
+import {insertOrder, lengthenNumbers} from './insertion';
 import {priceOrder} from './pricing';
 import {type OrderRow, paymentKey, readOrder} from './records';
 
@@ -62,12 +62,15 @@ async function findOrCreate(
         if (order_id) {
             return {order: await readOrder(context, order_id), replayed: true};
         }
+        if (draw > 0) {
+            lengthenNumbers(restaurant_id);
+        }
         if (!revision) {
             throw new Refusal('not_found', 'This restaurant is not taking orders. Nothing was charged');
         }
         const lines = priceOrder(await catalogueAt(context, restaurant_id, revision), request, context.clock.now());
         if (payment.method === 'card' && !card) {
-            throw cardGone();
+            throw payment.card_id ? cardGone() : invalid('payment: Send either card or card_id');
         }
         const stored = await inTransaction(context, async inside => {
             // First, so that a request with the same key waits here, and does not find the wallet emptied by its twin.

@@ -1,5 +1,6 @@
-import type {Order, OrderPage, OrdersQuery} from '@click-collect/core/entities/order';
+import type {Order, OrderLine, OrderPage, OrdersQuery} from '@click-collect/core/entities/order';
 import {formatInstant} from '@click-collect/core/rules/zones';
+import {wasPaid} from '@click-collect/core/rules/wasPaid';
 import {type Selectable, sql} from 'kysely';
 import type {Context} from '../../utils/context';
 import {newestFirst} from '../../utils/database/paging';
@@ -37,16 +38,11 @@ export async function readOrder({db}: Context, id: string): Promise<OrderRow> {
     return order;
 }
 
-/** A restaurant never learns of an order that was not paid in time. */
-export function reachedRestaurant({status, cancel_reason}: StoredOrder): boolean {
-    return status !== 'pending_payment' && cancel_reason !== 'declined' && cancel_reason !== 'unpaid';
-}
-
 export async function readOrderAs(context: Context, caller: Caller, id: string): Promise<OrderRow> {
     const order = await readOrder(context, id);
     const visible =
         caller.role === 'staff'
-            ? order.restaurant_id === caller.restaurant_id && reachedRestaurant(order)
+            ? order.restaurant_id === caller.restaurant_id && wasPaid(order)
             : order.user_id === caller.id;
     if (!visible) {
         throw notFound('order');
@@ -79,7 +75,7 @@ export async function presentOrder(context: Context, row: OrderRow, {role}: Pick
         cancel_reason: row.cancel_reason,
         pickup_at: formatInstant(timezone, row.pickup_at),
         pickup_code: role === 'staff' ? undefined : row.pickup_code,
-        lines: JSON.parse(row.lines),
+        lines: JSON.parse(row.lines).map((line: OrderLine) => Object.assign(line, {order_id: row.id})),
         total_cents: row.total_cents,
         payment_method: row.payment_method,
         payment_ref: row.payment_ref,

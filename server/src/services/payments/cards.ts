@@ -16,15 +16,21 @@ export function listCards({db}: Context, userId: string): Promise<SavedCard[]> {
     return db.selectFrom('cards').select(SHOWN).where('user_id', '=', userId).orderBy('seq', 'desc').execute();
 }
 
-export async function tokenise(context: MoneyContext, details: CardDetails): Promise<CardToken> {
+/** Null when the card is declined. */
+export async function tokenise(context: MoneyContext, details: CardDetails): Promise<CardToken | null> {
     const card = await askProvider(context, provider => provider.saveCard(details));
     if (card === undefined) {
         throw new Refusal('server_error', 'The card could not be checked. Nothing was charged. Try again in a moment');
     }
-    if (card === null) {
+    return card;
+}
+
+export async function saveCard(context: MoneyContext, userId: string, details: CardDetails): Promise<SavedCard> {
+    const card = await tokenise(context, details);
+    if (!card) {
         throw cardDeclined();
     }
-    return card;
+    return storeCard(context, userId, card);
 }
 
 /** A card that is saved again keeps its one row. */
@@ -58,7 +64,7 @@ export async function chosenCard({db}: Context, userId: string, choice: CardChoi
         db
             .selectFrom('cards')
             .select('token')
-            .where('id', '=', choice.card_id!)
+            .where('id', '=', choice.card_id ?? '')
             .where('user_id', '=', userId)
             .executeTakeFirst()
     );

@@ -79,6 +79,6 @@ export function readWallet(context: Context, user_id: string, page: PageQuery): 
             user_id,
             created_at: new Date(created_at).toISOString(),
         }));
-        return {balance_cents: wallet?.balance_cents ?? 0, transactions, next_cursor};
+        return {user_id, balance_cents: wallet?.balance_cents ?? 0, transactions, next_cursor};
     });
 }

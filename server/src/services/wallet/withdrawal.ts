@@ -28,7 +28,7 @@ async function begin(context: MoneyContext, caller: Caller, key: string, choice:
     if (!card) {
         throw cardGone();
     }
-    const {token} = 'token' in card ? card : await tokenise(context, card);
+    const token = ('token' in card ? card : await tokenise(context, card))?.token ?? null;
     return inTransaction(context, async inside => {
         // An update that changes nothing is the row lock that both stores have.
         const wallet = await inside.db
@@ -45,18 +45,17 @@ async function begin(context: MoneyContext, caller: Caller, key: string, choice:
             id: randomUUID(),
             user_id,
             idempotency_key: key,
-            amount_cents: wallet.balance_cents,
+            // A card that is declined outright moves nothing, and is recorded so that a replay is declined too.
+            amount_cents: token ? wallet.balance_cents : 0,
             card_token: token,
-            status: 'pending',
+            status: token ? 'pending' : 'declined',
             created_at: context.clock.now(),
         };
         await inside.db.insertInto('withdrawals').values(withdrawal).execute();
-        await postToWallet(inside, {
-            user_id,
-            kind: 'withdrawal',
-            amount_cents: -wallet.balance_cents,
-            ref: withdrawal.id,
-        });
+        if (token) {
+            const amount_cents = -wallet.balance_cents;
+            await postToWallet(inside, {user_id, kind: 'withdrawal', amount_cents, ref: withdrawal.id});
+        }
         return withdrawal;
     });
 }

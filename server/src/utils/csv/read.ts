@@ -18,7 +18,9 @@ export type RowCheck<Row> = (row: Row, line: number) => RowProblem | undefined;
 function checkHeader(file: string, header: string[], columns: string[], required: string[]): void {
     const missing = required.filter(column => !header.includes(column));
     if (missing.length > 0) {
-        throw invalid(`${file}: expected CSV text with a header row; missing columns: ${missing.join(', ')}`);
+        throw invalid(
+            `${file}: expected a sheet saved as CSV, with a header row; missing columns: ${missing.join(', ')}`,
+        );
     }
     const repeated = columns.filter(column => header.indexOf(column) !== header.lastIndexOf(column));
     if (repeated.length > 0) {

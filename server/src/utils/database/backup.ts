@@ -2,6 +2,7 @@ import {existsSync, mkdirSync, rmSync} from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {invalid} from '../refusal';
+import {requireDatabase} from './open';
 import {isPostgresUrl} from './postgres';
 
 /** The copy is one file. Nothing is overwritten. */
@@ -9,9 +10,7 @@ export function backUpDatabase(url: string, file: string): void {
     if (isPostgresUrl(url)) {
         throw invalid('backup is for a SQLite file. Back up PostgreSQL with pg_dump');
     }
-    if (!existsSync(url)) {
-        throw invalid(`There is no database at ${url} (DATABASE_URL)`);
-    }
+    requireDatabase(url);
     if (existsSync(file)) {
         throw invalid(`${file} already exists. Choose a new name`);
     }

@@ -1,6 +1,8 @@
+import {existsSync} from 'node:fs';
 import {Kysely, type Migration, Migrator, sql} from 'kysely';
 import {migrations} from '../../migrations';
 import type {StoreTypes} from '../../migrations/statements';
+import {invalid} from '../refusal';
 import {isPostgresUrl, postgresDialect} from './postgres';
 import {sqliteDialect} from './sqlite';
 import type {Database} from './tables';
@@ -33,4 +35,11 @@ export async function openDatabase(url: string): Promise<Database> {
         throw error;
     }
     return db;
+}
+
+/** For commands that a mistyped path must not send to a new, empty file. */
+export function requireDatabase(url: string): void {
+    if (!isPostgresUrl(url) && !existsSync(url)) {
+        throw invalid(`There is no database at ${url} (DATABASE_URL)`);
+    }
 }

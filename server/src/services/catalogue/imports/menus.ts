@@ -48,6 +48,9 @@ async function readMenus({db}: Context, file: string): Promise<Map<string, Liste
         if (!restaurant) {
             return {column: 'restaurant', message: 'No restaurant has this ref; "restaurant list" shows them'};
         }
+        if (row.price % 100 === 0 && /^\d\d? ?€?$/.test(row.description ?? '')) {
+            return {column: 'description', message: 'These look like the cents of the price; put quotes around "8,50"'};
+        }
         const message = repeated(restaurant.id + itemKey(row.category, row.item), line);
         return message ? {column: 'item', message} : undefined;
     });
