@@ -18,7 +18,6 @@ const STAND_INS = {
     'react-native-config': 'libraries/config.ts',
     'react-native-device-info': 'libraries/deviceInfo.ts',
     'react-native-get-random-values': 'libraries/getRandomValues.ts',
-    'react-native-keyboard-controller': 'libraries/keyboardController.ts',
     'react-native-keychain': 'libraries/keychain.ts',
     'react-native-linear-gradient': 'libraries/linearGradient.ts',
     'react-native-maps': 'libraries/maps.tsx',

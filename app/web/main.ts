@@ -1,2 +1,3 @@
 import './page.css';
+import './noEval';
 import '../index.js';

@@ -35,13 +35,6 @@ export async function launch() {
     await settle();
 }
 
-export function reinstall() {
-    killApp();
-    device.storage.clear();
-    device.keychain.clear();
-    return launch();
-}
-
 /** From Welcome, which it opens first if the app is not running. */
 export async function signIn({email, password}: {email: string; password: string}) {
     if (!running) {

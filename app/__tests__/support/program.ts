@@ -4,7 +4,7 @@ import {promisify} from 'node:util';
 
 export const ROOT = path.resolve(__dirname, '../../..');
 
-export const PROGRAM = [process.execPath, '--import', 'tsx', 'server/src/main.ts'];
+export const PROGRAM = [process.execPath, 'dist/click-collect.js'];
 
 /** A Tuesday noon in Paris. */
 export const NOON = '2027-01-12T12:00:00+01:00';

@@ -125,8 +125,6 @@ export const fill = (label: Name, text: string, where?: Where) => onField(label,
 
 export const pressReturn = (label: Name) => onField(label, {}, 'submitEditing');
 
-export const leaveField = (label: Name) => onField(label, {}, 'blur');
-
 export async function pullToRefresh() {
     const list = await eventually(() => visible().find(({props}) => props.refreshControl) ?? fail('No list to pull'));
     list.props.refreshControl.props.onRefresh();

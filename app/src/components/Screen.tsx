@@ -25,13 +25,7 @@ export function Screen({footer, wide, children, FooterView = View}: Props): Reac
     return (
         <SafeAreaProvider>
             <SafeAreaView style={styles.page}>
-                {!online && (
-                    <Notice
-                        tone="warning"
-                        icon="wifi"
-                        message="You are offline. Nothing can be sent until you reconnect."
-                    />
-                )}
+                {!online && <Notice tone="warning" icon="wifi" message="You are offline." />}
                 <View style={[styles.content, !wide && styles.readable]}>{children}</View>
                 {!!footer && (
                     <FooterView style={styles.footer}>

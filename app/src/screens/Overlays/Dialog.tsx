@@ -60,5 +60,13 @@ export const Dialog: ScreenComponent<'Overlays/Dialog'> = ({
 
 const useStyles = makeStyles(({colors}) => ({
     scrim: {flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl, backgroundColor: colors.scrim},
-    dialog: {flexGrow: 0, width: '100%', maxWidth: 380, borderRadius: size.radius, backgroundColor: colors.background},
+    dialog: {
+        flexGrow: 0,
+        width: '100%',
+        maxWidth: 380,
+        borderWidth: 1,
+        borderColor: colors.divider,
+        borderRadius: size.radius,
+        backgroundColor: colors.background,
+    },
 }));

@@ -49,6 +49,7 @@ export function PlaceList({text, lines, header, footer, onChoose}: Props): React
             ListFooterComponent={footer}
             maintainVisibleContentPosition={{disabled: true}}
             keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
         />
     );
 }

@@ -1,7 +1,6 @@
 import {MAX_PLACE_TEXT, type Place} from '@click-collect/core/entities/place';
 import {useMemo, useRef, useState} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {KeyboardAvoidingView, KeyboardProvider} from 'react-native-keyboard-controller';
 import {Block} from '../../../components/Block';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
@@ -66,29 +65,25 @@ export const TownPicker: ScreenComponent<'Location/TownPicker'> = ({componentId,
         <UseMyLocation reason={reason} onSaved={close} />
     );
     return (
-        <KeyboardProvider>
-            <Screen>
-                <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
-                    <Block>
-                        <TextField
-                            label="Town, postcode or address"
-                            placeholder="Type to search"
-                            value={typed}
-                            onChangeText={setTyped}
-                            onSubmitEditing={() => online && submit()}
-                            maxLength={MAX_PLACE_TEXT}
-                            enterKeyHint="search"
-                            autoCorrect={false}
-                            clearButtonMode="while-editing"
-                        />
-                    </Block>
-                    <PlaceList {...{text, lines, header, footer}} onChoose={choose} />
-                </KeyboardAvoidingView>
-            </Screen>
-        </KeyboardProvider>
+        <Screen>
+            <Block>
+                <TextField
+                    label="Town, postcode or address"
+                    placeholder="Type to search"
+                    value={typed}
+                    onChangeText={setTyped}
+                    onSubmitEditing={() => online && submit()}
+                    maxLength={MAX_PLACE_TEXT}
+                    enterKeyHint="search"
+                    autoCorrect={false}
+                    clearButtonMode="while-editing"
+                />
+            </Block>
+            <PlaceList {...{text, lines, header, footer}} onChoose={choose} />
+        </Screen>
     );
 };
 
 TownPicker.options = titled('Choose a town');
 
-const styles = StyleSheet.create({fill: {flex: 1}, spinner: {margin: space.lg}});
+const styles = StyleSheet.create({spinner: {margin: space.lg}});

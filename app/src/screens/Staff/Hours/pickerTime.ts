@@ -13,5 +13,5 @@ export function toPickerDate(time: string): Date {
 }
 
 export function fromPickerDate(date: Date): string {
-    return DateTime.fromJSDate(date).toFormat('HH:mm');
+    return DateTime.fromJSDate(date).toFormat('HH:mm', {locale: 'en-US'});
 }
