@@ -1,7 +1,6 @@
 import type {Order, OrderStatus} from '@click-collect/core/entities/order';
 import {formatInstant} from '@click-collect/core/rules/zones';
 import type {Context} from '../../utils/context';
-import {newestFirst} from '../../utils/database/paging';
 import type {OrderEvent} from '../../utils/database/tables/money';
 import {IS_OPEN, presentOrder, presentOrders, readOrder, selectOrders} from './records';
 
@@ -27,7 +26,7 @@ export async function findOrders(context: Context, {restaurantId, status, open, 
         .$if(restaurantId !== undefined, orders => orders.where('orders.restaurant_id', '=', restaurantId!))
         .$if(status !== undefined, orders => orders.where('status', '=', status!))
         .$if(open === true, orders => orders.where(IS_OPEN));
-    return presentOrders(context, (await newestFirst(query, {limit})).rows, OPERATOR);
+    return presentOrders(context, await query.orderBy('seq', 'desc').limit(limit).execute(), OPERATOR);
 }
 
 export async function orderWithTrail(context: Context, id: string): Promise<Order & {trail: TrailStep[]}> {
