@@ -100,6 +100,18 @@ test('a bank that never answers is no dead end', async () => {
     expect(await ordersOf(customer)).toMatchObject([{status: 'paid'}, {status: 'pending_payment'}]);
 });
 
+test('a customer who stopped waiting still hears when the bank confirms', async () => {
+    await customerInPessac();
+    await checkOut('Margherita');
+    await typeCard('4000000000000259');
+    await pay();
+    await tap('Pay another way');
+    await tap('Start a second payment');
+    await server.restart({CLOCK: '2027-01-12T12:02:00+01:00'});
+    await skipSeconds(4);
+    await see('Test Pizzeria: Paid');
+});
+
 test('when Pay meets a 401, nothing is charged; the same user finds the cart again, and another does not', async () => {
     const customer = await customerInPessac(5000);
     await checkOut('Margherita');

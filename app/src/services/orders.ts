@@ -44,8 +44,7 @@ export function rememberOrder(order: Order): Order {
         void queryClient.invalidateQueries({queryKey: CLOSED_KEY});
         void refreshWallet();
     }
-    // How a pending payment ends is for the payment to tell.
-    if (known && known.status !== order.status && known.status !== 'pending_payment') {
+    if (known && known.status !== order.status) {
         announce(order);
     }
     return order;

@@ -1,7 +1,6 @@
 import {type Order, order as orderEntity, type OrderRequest} from '@click-collect/core/entities/order';
 import {SECOND} from '@click-collect/core/rules/durations';
-import {PAYMENT_EXPIRY_MS} from '@click-collect/core/rules/orderStates';
-import {wasPaid} from '@click-collect/core/rules/wasPaid';
+import {PAYMENT_EXPIRY_MS, wasPaid} from '@click-collect/core/rules/orderStates';
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {v4 as uuid} from 'uuid';

@@ -1,4 +1,4 @@
-import type {CancelReason, OrderStatus} from '../entities/order';
+import type {CancelReason, Order, OrderStatus} from '../entities/order';
 import {MINUTE} from './durations';
 
 /** Paid and not yet over: what the board shows. */
@@ -7,6 +7,11 @@ export const OPEN_STATUSES = ['pending_payment', ...BOARD_STATUSES] as const sat
 
 export function isOpen(status: OrderStatus): boolean {
     return (OPEN_STATUSES as readonly OrderStatus[]).includes(status);
+}
+
+/** False for an order whose payment is pending, or never came in time. Its restaurant never learns of it. */
+export function wasPaid({status, cancel_reason}: Pick<Order, 'status' | 'cancel_reason'>): boolean {
+    return status !== 'pending_payment' && cancel_reason !== 'declined' && cancel_reason !== 'unpaid';
 }
 
 export const PAYMENT_EXPIRY_MS = 15 * MINUTE;

@@ -1,8 +1,7 @@
 import type {CancelReason, OrderStatus} from '@click-collect/core/entities/order';
 import {formatEuros} from '@click-collect/core/rules/money';
-import {canApply, isOpen, type OrderAction, TRANSITIONS} from '@click-collect/core/rules/orderStates';
+import {canApply, isOpen, type OrderAction, TRANSITIONS, wasPaid} from '@click-collect/core/rules/orderStates';
 import {orderTotal} from '@click-collect/core/rules/totals';
-import {wasPaid} from '@click-collect/core/rules/wasPaid';
 import type {Selectable} from 'kysely';
 import type {Database, Tables} from '../../utils/database/tables';
 import {type StoredOrder} from '../orders/records';

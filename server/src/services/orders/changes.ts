@@ -1,5 +1,4 @@
-import {isOpen, type OrderAction, TRANSITIONS} from '@click-collect/core/rules/orderStates';
-import {wasPaid} from '@click-collect/core/rules/wasPaid';
+import {isOpen, type OrderAction, TRANSITIONS, wasPaid} from '@click-collect/core/rules/orderStates';
 import type {Updateable} from 'kysely';
 import type {Context} from '../../utils/context';
 import type {Tables} from '../../utils/database/tables';

@@ -1,6 +1,6 @@
 import {HOUR, MINUTE} from '@click-collect/core/rules/durations';
 import {CODE_ALPHABET} from '@click-collect/core/rules/pickupCode';
-import {wasPaid} from '@click-collect/core/rules/wasPaid';
+import {wasPaid} from '@click-collect/core/rules/orderStates';
 import type {Context} from '../../utils/context';
 import {Refusal} from '../../utils/refusal';
 import type {Caller} from '../accounts/sessions';

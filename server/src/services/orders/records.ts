@@ -1,6 +1,6 @@
 import type {Order, OrderLine, OrderPage, OrdersQuery} from '@click-collect/core/entities/order';
 import {formatInstant} from '@click-collect/core/rules/zones';
-import {wasPaid} from '@click-collect/core/rules/wasPaid';
+import {wasPaid} from '@click-collect/core/rules/orderStates';
 import {type Selectable, sql} from 'kysely';
 import type {Context} from '../../utils/context';
 import {newestFirst} from '../../utils/database/paging';

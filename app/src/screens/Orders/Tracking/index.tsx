@@ -1,6 +1,5 @@
 import type {Order} from '@click-collect/core/entities/order';
-import {canApply, isOpen} from '@click-collect/core/rules/orderStates';
-import {wasPaid} from '@click-collect/core/rules/wasPaid';
+import {canApply, isOpen, wasPaid} from '@click-collect/core/rules/orderStates';
 import {formatDateTime, formatTime} from '@click-collect/core/rules/timeLabels';
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
