@@ -1,9 +1,15 @@
 import {idParams as params} from '@click-collect/core/entities/fields';
 import {menu} from '@click-collect/core/entities/menu';
 import {nearbyQuery, nearbyReply, restaurantList, slotsReply} from '@click-collect/core/entities/restaurant';
-import {menuJson, nearbyRestaurants, slotsOf} from '../../services/catalogue/browsing';
+import type {FastifyReply} from 'fastify';
+import {menuJson, nearbyJson, slotsOf} from '../../services/catalogue/browsing';
 import {addFavourite, favouritesOf, removeFavourite} from '../../services/catalogue/favourites';
 import {noBody, type Routes} from '../plugin';
+
+/** Fastify sends bytes as they are, which a route's type cannot express. */
+function sendJson(reply: FastifyReply, json: Buffer): never {
+    return reply.type('application/json; charset=utf-8').send(json) as never;
+}
 
 export const browsingRoutes: Routes = async (app, {context}) => {
     app.get(
@@ -15,17 +21,13 @@ export const browsingRoutes: Routes = async (app, {context}) => {
                 response: {200: nearbyReply},
             },
         },
-        ({query}) => nearbyRestaurants(context, query, query.radius),
+        async ({query}, reply) => sendJson(reply, await nearbyJson(context, query, query.radius)),
     );
 
     app.get(
         '/restaurants/:id/menu',
         {schema: {summary: 'A restaurant and its menu', params, response: {200: menu}}},
-        async (request, reply) => {
-            const json = await menuJson(context, request.caller, request.params.id);
-            // Fastify sends bytes as they are, which the route's type cannot express.
-            return reply.type('application/json; charset=utf-8').send(json as never);
-        },
+        async ({caller, params: {id}}, reply) => sendJson(reply, await menuJson(context, caller, id)),
     );
 
     app.get(

@@ -1,6 +1,6 @@
 import type {Menu, MenuCategory} from '@click-collect/core/entities/menu';
 import type {Point} from '@click-collect/core/entities/place';
-import type {NearbyReply, SlotsReply} from '@click-collect/core/entities/restaurant';
+import type {SlotsReply} from '@click-collect/core/entities/restaurant';
 import {nearestFirst} from '@click-collect/core/rules/distance';
 import {SECOND} from '@click-collect/core/rules/durations';
 import {offeredSlots} from '@click-collect/core/rules/slots';
@@ -10,13 +10,33 @@ import {notFound} from '../../utils/refusal';
 import type {Caller} from '../accounts/sessions';
 import {isCovered} from '../places/coverage';
 import {currentDirectory} from './directory';
-import {type Catalogue, catalogueAt, restaurantAt} from './reading';
+import {type Catalogue, catalogueAt, restaurantAt, type StoredRestaurant} from './reading';
 
-export async function nearbyRestaurants(context: Context, from: Point, radiusKm: number): Promise<NearbyReply> {
+/** What is said of the time, open or new, changes only on whole seconds. A changed record is a new key. */
+function keptForASecond<Key extends object>(make: (key: Key, now: number) => Buffer): typeof make {
+    const kept = new WeakMap<Key, {second: number; json: Buffer}>();
+    return (key, now) => {
+        const second = Math.floor(now / SECOND);
+        if (kept.get(key)?.second !== second) {
+            kept.set(key, {second, json: make(key, now)});
+        }
+        return kept.get(key)!.json;
+    };
+}
+
+const restaurantJson = keptForASecond((restaurant: StoredRestaurant, now) =>
+    Buffer.from(JSON.stringify(restaurantAt(restaurant, now))),
+);
+
+const COMMA = Buffer.from(',');
+
+/** A `NearbyReply`, already serialised. */
+export async function nearbyJson(context: Context, from: Point, radiusKm: number): Promise<Buffer> {
     const covered = await isCovered(context, from);
     const nearby = covered ? nearestFirst(from, (await currentDirectory(context)).active, radiusKm) : [];
     const now = context.clock.now();
-    return {covered, restaurants: nearby.map(({item}) => restaurantAt(item, now))};
+    const listed = nearby.flatMap(({item}) => [COMMA, restaurantJson(item, now)]).slice(1);
+    return Buffer.concat([Buffer.from(`{"covered":${covered},"restaurants":[`), ...listed, Buffer.from(']}')]);
 }
 
 /** An inactive restaurant exists only for its own staff. */
@@ -40,24 +60,18 @@ function serialise({restaurant}: Catalogue, categories: MenuCategory[], now: num
     return Buffer.from(JSON.stringify({restaurant: restaurantAt(restaurant, now), categories} satisfies Menu));
 }
 
-// What a menu says of the time, open or new, changes only on whole seconds.
-const customerMenus = new WeakMap<Catalogue, {second: number; json: Buffer}>();
+const customerMenuJson = keptForASecond((catalogue: Catalogue, now) => {
+    const onSale = catalogue.categories
+        .map(category => ({...category, items: category.items.filter(({available}) => available)}))
+        .filter(({items}) => items.length > 0);
+    return serialise(catalogue, onSale, now);
+});
 
 /** The menu, already serialised. Its own staff see sold-out items and empty categories too. */
 export async function menuJson(context: Context, caller: Caller, restaurantId: string): Promise<Buffer> {
     const catalogue = await visibleCatalogue(context, caller, restaurantId);
     const now = context.clock.now();
-    if (caller.restaurant_id === restaurantId) {
-        return serialise(catalogue, catalogue.categories, now);
-    }
-    const second = Math.floor(now / SECOND);
-    let cached = customerMenus.get(catalogue);
-    if (cached?.second !== second) {
-        const onSale = catalogue.categories
-            .map(category => ({...category, items: category.items.filter(({available}) => available)}))
-            .filter(({items}) => items.length > 0);
-        cached = {second, json: serialise(catalogue, onSale, now)};
-        customerMenus.set(catalogue, cached);
-    }
-    return cached.json;
+    return caller.restaurant_id === restaurantId
+        ? serialise(catalogue, catalogue.categories, now)
+        : customerMenuJson(catalogue, now);
 }

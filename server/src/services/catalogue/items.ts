@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {
     ItemChange,
     ItemDraft,
@@ -7,6 +6,7 @@ import type {
     MenuItem,
     OptionDraft,
 } from '@click-collect/core/entities/menu';
+import {v7 as timeOrderedId} from 'uuid';
 import type {Context} from '../../utils/context';
 import {insertChunks} from '../../utils/database/chunks';
 import type {Database} from '../../utils/database/tables';
@@ -23,7 +23,7 @@ function withOptionIds(item: MenuItem, drafts: OptionDraft[]): ItemOption[] {
     };
     const claimedIds = drafts.map(draft => claim(({id}) => id === draft.id));
     return drafts.map(({label, extra_cents}, index) => ({
-        id: claimedIds[index] ?? claim(option => nameKey(option.label) === nameKey(label)) ?? randomUUID(),
+        id: claimedIds[index] ?? claim(option => nameKey(option.label) === nameKey(label)) ?? timeOrderedId(),
         item_id: item.id,
         label,
         extra_cents,
@@ -35,7 +35,7 @@ export function changedItem(item: MenuItem, {options, ...fields}: ItemChange): M
 }
 
 export function blankItem(category_id: string): MenuItem {
-    const id = randomUUID();
+    const id = timeOrderedId();
     return {id, category_id, name: '', description: '', price_cents: 0, photo_url: null, available: true, options: []};
 }
 

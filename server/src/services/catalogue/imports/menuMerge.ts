@@ -1,5 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import type {ItemDraft, MenuCategory, MenuItem} from '@click-collect/core/entities/menu';
+import {v7 as timeOrderedId} from 'uuid';
 import {blankItem, changedItem} from '../items';
 import {nameKey} from '../names';
 
@@ -35,7 +35,7 @@ export function mergeMenu(stored: Category[], listed: ListedItem[]): {categories
     const byName = new Map<string, Category>();
     listed.forEach(({category: name, ...draft}, index) => {
         const key = nameKey(name);
-        const category = byName.get(key) ?? {id: storedIds.get(key) ?? randomUUID(), name, items: []};
+        const category = byName.get(key) ?? {id: storedIds.get(key) ?? timeOrderedId(), name, items: []};
         category.items.push({...changedItem(twins[index] ?? blankItem(category.id), draft), category_id: category.id});
         byName.set(key, category);
     });

@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {requiredText} from '@click-collect/core/entities/fields';
 import {categoryDraft, itemFields, photoUrl, price} from '@click-collect/core/entities/menu';
 import {parseEuros} from '@click-collect/core/rules/money';
@@ -69,7 +70,8 @@ export async function importMenus(context: Context, file: string, options: Impor
     return runImport(context.db, options, async (db, counts) => {
         for (const [restaurantId, listed] of menus) {
             const restaurant = await revise(db, restaurantId);
-            const {categories, added} = mergeMenu(await readCategories(db, restaurantId), listed);
+            const stored = await readCategories(db, restaurantId);
+            const {categories, added} = mergeMenu(stored, listed);
             checkMenuSize(restaurant.name, categories);
             for (const [position, {id, name, items}] of categories.entries()) {
                 await db
@@ -77,7 +79,9 @@ export async function importMenus(context: Context, file: string, options: Impor
                     .values({id, restaurant_id: restaurantId, name, position})
                     .onConflict(conflict => conflict.column('id').doUpdateSet({name, position}))
                     .execute();
-                await saveItems(db, items);
+                if (!isDeepStrictEqual(items, stored.find(category => category.id === id)?.items)) {
+                    await saveItems(db, items);
+                }
             }
             counts.added += added;
             counts.updated += listed.length - added;
