@@ -5,7 +5,7 @@ export const PASSWORD = 'correct horse battery';
 export const TEST_CARD = {number: '4242424242424242', exp_month: 12, exp_year: 2040, cvc: '123'};
 
 /** Someone who uses the HTTP API. A call gives the reply's body, and throws if it is refused. */
-export function apiClient(address: () => string, token?: string) {
+function apiClient(address: () => string, token?: string) {
     const send = (method: string) => async (path: string, body?: object) => {
         const response = await fetch(address() + path, {
             method,

@@ -9,6 +9,5 @@ export {PASSWORD, TEST_CARD} from '../../../e2e/support/client';
 export {launch, signIn, skipSeconds} from './app';
 export {device} from './device';
 export {network} from './network';
-export {NOON} from './program';
 export * from './screen';
 export {people, server} from './server';

@@ -26,7 +26,6 @@ export const savedCard = cardSummary.extend({id, exp_month: z.int(), exp_year: z
 export type SavedCard = z.infer<typeof savedCard>;
 
 export const cardList = z.object({cards: z.array(savedCard)});
-export type CardList = z.infer<typeof cardList>;
 
 export const saveCardRequest = z.object({card: cardDetails});
 

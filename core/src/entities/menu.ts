@@ -53,7 +53,6 @@ export const itemFields = z.object({
     available: z.boolean(),
     options: z.array(optionDraft).max(MAX_ITEM_OPTIONS),
 });
-export type ItemFields = z.infer<typeof itemFields>;
 
 export const itemChange = someOf(itemFields.partial());
 export type ItemChange = z.infer<typeof itemChange>;

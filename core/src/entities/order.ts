@@ -5,7 +5,7 @@ import {itemOption, MAX_ITEM_OPTIONS} from './menu';
 import {restaurant} from './restaurant';
 
 export const MAX_LINE_QUANTITY = 20;
-export const MAX_ORDER_LINES = 100;
+const MAX_ORDER_LINES = 100;
 
 export const orderStatus = z.enum([
     'pending_payment',

@@ -48,4 +48,3 @@ export const serviceAreaQuery = pointQuery
     .refine(({lat, lng}) => (lat === undefined) === (lng === undefined), 'Send both lat and lng, or neither');
 
 export const serviceArea = z.object({towns: z.array(coveredTown), covered: z.boolean().optional()});
-export type ServiceArea = z.infer<typeof serviceArea>;

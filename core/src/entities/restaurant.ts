@@ -3,7 +3,7 @@ import {NEARBY_RADIUS_KM} from '../rules/distance';
 import {id, instant, someOf} from './fields';
 import {point, pointQuery, queryNumber} from './place';
 
-export const timeOfDay = z
+const timeOfDay = z
     .string()
     .overwrite(time => (time === '24:00' ? '00:00' : time))
     .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time such as 11:30');
@@ -12,7 +12,7 @@ export const timeOfDay = z
 export const openingRange = z.object({weekday: z.int().min(0).max(6), open: timeOfDay, close: timeOfDay});
 export type OpeningRange = z.infer<typeof openingRange>;
 
-export const openingHours = z.array(openingRange).max(70, 'Use at most 70 ranges a week');
+const openingHours = z.array(openingRange).max(70, 'Use at most 70 ranges a week');
 
 const LEAD_TIME_RULE = 'The lead time is 5 to 90 whole minutes';
 export const leadTime = z.int(LEAD_TIME_RULE).min(5, LEAD_TIME_RULE).max(90, LEAD_TIME_RULE);
@@ -44,7 +44,6 @@ export const nearbyQuery = pointQuery.extend({
 });
 
 export const restaurantList = z.object({restaurants: z.array(restaurant)});
-export type RestaurantList = z.infer<typeof restaurantList>;
 
 export const nearbyReply = restaurantList.extend({covered: z.boolean()});
 export type NearbyReply = z.infer<typeof nearbyReply>;

@@ -3,7 +3,7 @@ import {MINUTE} from './durations';
 
 /** Paid and not yet over: what the board shows. */
 export const BOARD_STATUSES = ['paid', 'accepted', 'preparing', 'ready'] as const satisfies OrderStatus[];
-export const OPEN_STATUSES = ['pending_payment', ...BOARD_STATUSES] as const satisfies OrderStatus[];
+const OPEN_STATUSES = ['pending_payment', ...BOARD_STATUSES] as const satisfies OrderStatus[];
 
 export function isOpen(status: OrderStatus): boolean {
     return (OPEN_STATUSES as readonly OrderStatus[]).includes(status);

@@ -10,14 +10,9 @@ export function formatTime(instant: string): string {
     return instant.slice(11, 16);
 }
 
-/** "Tue 12 Jan 2027" */
-export function formatDate(instant: string): string {
-    return asSent(instant).toFormat('ccc d LLL yyyy');
-}
-
 /** "Tue 12 Jan 2027, 12:30" */
 export function formatDateTime(instant: string): string {
-    return `${formatDate(instant)}, ${formatTime(instant)}`;
+    return asSent(instant).toFormat('ccc d LLL yyyy, HH:mm');
 }
 
 export interface LabelledSlot {
