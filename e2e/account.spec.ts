@@ -15,8 +15,13 @@ test('a newcomer signs up, tops up, saves a card, takes the money back and delet
     await tap('New here? Sign up');
     await fill('Name', '<b>Camille</b>');
     await page.keyboard.press('Enter');
-    await page.keyboard.type('camille@test.example\n');
-    await page.keyboard.type(`${PASSWORD}\n`);
+    for (const [label, text] of [
+        ['E-mail', 'camille@test.example'],
+        ['Password', PASSWORD],
+    ]) {
+        await expect(page.getByLabel(label, {exact: true})).toBeFocused();
+        await page.keyboard.type(`${text}\n`);
+    }
     await tap('Use my location');
     await page.getByRole('tab', {name: 'Account'}).click();
     await check('<b>Camille</b>');
