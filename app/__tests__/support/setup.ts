@@ -21,8 +21,9 @@ beforeEach(async () => {
 
 afterEach(async () => {
     killApp();
-    jest.useRealTimers();
     await server.stop();
+    // Only now, so that what the dying app still schedules does not keep Jest alive.
+    jest.useRealTimers();
     resetDevice();
     resetNetwork();
     const logged = errors.mock.calls;
