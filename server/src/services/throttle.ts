@@ -2,6 +2,7 @@ import {hash} from 'node:crypto';
 import {MINUTE} from '@click-collect/core/rules/durations';
 import {sql} from 'kysely';
 import type {Context} from '../utils/context';
+import {inTransaction} from '../utils/database/transactions';
 import {RateLimited} from '../utils/refusal';
 import {USUAL_RATE_LIMIT} from '../utils/settings';
 
@@ -9,7 +10,7 @@ const USUAL_WINDOW_MS = 10 * MINUTE;
 
 /** At most `max` attempts in the window that the first one opens. Counted in the database, so across processes. */
 export interface Limit {
-    /** What is tried and by whom, such as `pickup-code RESTAURANT_ID`. Only its hash is kept. */
+    /** What is tried and by whom, such as `pickup-code STAFF_ID`. Only its hash is kept. */
     key: string;
     max: number;
     windowMs: number;
@@ -28,16 +29,16 @@ function keyHash({key}: Limit): string {
  * Counts an attempt against all the limits, or against none if one is used up: that is a `rate_limited` refusal.
  * Call it before the attempt, so that guesses sent together are all counted, and outside any transaction.
  */
-export async function countAttempt({db, clock}: Context, ...limits: Limit[]): Promise<void> {
-    const now = clock.now();
+export async function countAttempt(context: Context, ...limits: Limit[]): Promise<void> {
+    const now = context.clock.now();
     // A window that ends far ahead was opened before the clock was set back.
-    await db
+    await context.db
         .deleteFrom('attempts')
         .where(eb => eb('expires_at', '<=', now).or('expires_at', '>', now + 2 * USUAL_WINDOW_MS))
         .execute();
-    await db.transaction().execute(async transaction => {
+    await inTransaction(context, async ({db}) => {
         for (const limit of limits) {
-            const {used, expires_at} = await transaction
+            const {used, expires_at} = await db
                 .insertInto('attempts')
                 .values({key_hash: keyHash(limit), used: 1, expires_at: now + limit.windowMs})
                 .onConflict(conflict => conflict.column('key_hash').doUpdateSet({used: sql`attempts.used + 1`}))

@@ -1,6 +1,7 @@
 import type {MenuCategory} from '@click-collect/core/entities/menu';
 import type {Context} from '../../utils/context';
 import type {Database} from '../../utils/database/tables';
+import {inTransaction} from '../../utils/database/transactions';
 import {invalid, notFound} from '../../utils/refusal';
 import type {Caller} from '../accounts/sessions';
 import {readCategories} from './reading';
@@ -21,7 +22,7 @@ export function editMenu(
     caller: Caller,
     edit: (db: Database, categories: MenuCategory[]) => Promise<unknown>,
 ): Promise<MenuCategory[]> {
-    return context.db.transaction().execute(async db => {
+    return inTransaction(context, async ({db}) => {
         const {id, name} = await revise(db, caller.restaurant_id!);
         await edit(db, await readCategories(db, id));
         const categories = await readCategories(db, id);
