@@ -125,6 +125,16 @@ test('a pause just before Pay charges nothing, and Checkout says paused', async 
     expect(await balanceOf(customer)).toBe(2000);
 });
 
+test('a restaurant that leaves just before Pay charges nothing, and Checkout says so once', async () => {
+    const customer = await customerInPessac(2000);
+    await checkOut('Margherita');
+    await see('12:30');
+    await server.console('restaurant', 'deactivate', 'pizzeria');
+    await pay();
+    await see('This restaurant is not taking orders. Nothing was charged.');
+    expect(await balanceOf(customer)).toBe(2000);
+});
+
 test('a mistyped card is caught in the form; a declined one keeps the cart, and another card pays', async () => {
     const customer = await customerInPessac();
     await checkOut('Margherita');

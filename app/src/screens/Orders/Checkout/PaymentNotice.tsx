@@ -14,9 +14,12 @@ const REFUSALS: Partial<Record<ApiError['code'], string>> = {
 };
 
 function explain(refusal: Error): string {
-    return refusal instanceof ApiError
-        ? (REFUSALS[refusal.code] ?? `${refusal.message.replace(/\.$/, '')}. Nothing was charged.`)
-        : refusal.message;
+    if (!(refusal instanceof ApiError)) {
+        return refusal.message;
+    }
+    const cause = `${refusal.message.replace(/\.$/, '')}.`;
+    // The order path's own refusals say it already; a general one, such as a rate limit, does not.
+    return REFUSALS[refusal.code] ?? (cause.includes('Nothing was charged') ? cause : `${cause} Nothing was charged.`);
 }
 
 async function askToStopWaiting(): Promise<void> {
